@@ -1,0 +1,15 @@
+import { arsoRoutes } from './feeds/arso';
+import { dhmzRoutes } from './feeds/dhmz';
+import { dmiRoutes } from './feeds/dmi';
+import { meteofranceRoutes } from './feeds/meteofrance';
+import { openwindmapRoutes } from './feeds/openwindmap';
+import type { StandinRoute } from './route';
+
+/** All that the stand-in answers. The real services' paths never collide, so they share one origin. */
+export const STANDIN_ROUTES: StandinRoute[] = [
+  ...meteofranceRoutes,
+  ...dmiRoutes,
+  ...arsoRoutes,
+  ...dhmzRoutes,
+  ...openwindmapRoutes,
+];
