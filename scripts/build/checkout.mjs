@@ -1,0 +1,21 @@
+// The scripts in this folder run before anything is installed, so they import only Node's own modules.
+import { spawnSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+export const root = fileURLToPath(new URL('../..', import.meta.url));
+
+export const readJson = (path) =>
+  JSON.parse(readFileSync(join(root, path), 'utf8'));
+
+/** Runs npm in the checkout. Its output goes to stderr, since `npm pack --json` owns stdout. */
+export const npm = (args, env = {}) => {
+  const { status } = spawnSync('npm', args, {
+    cwd: root,
+    env: { ...process.env, npm_config_global: 'false', ...env },
+    stdio: ['ignore', 2, 2],
+    shell: process.platform === 'win32',
+  });
+  if (status !== 0) throw new Error(`"npm ${args.join(' ')}" failed.`);
+};

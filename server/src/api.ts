@@ -1,0 +1,53 @@
+import { SECOND } from '@livewind/core';
+import fastify from 'fastify';
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+
+import { answerErrors, BODY_LIMIT_BYTES, Refusal } from './http/errors';
+import { limitRate } from './http/rateLimit';
+import { BASE_HEADERS } from './http/securityHeaders';
+import type { Api, Routes, ServerParts } from './parts';
+import { healthRoutes } from './routes/health';
+import { openApiRoutes } from './routes/openApi';
+import { readingRoutes } from './routes/readings';
+import { stationRoutes } from './routes/stations';
+import { streamRoutes } from './routes/stream';
+import { webAppRoutes } from './routes/webApp';
+
+const ROUTES: Routes[] = [
+  openApiRoutes,
+  stationRoutes,
+  readingRoutes,
+  streamRoutes,
+  healthRoutes,
+  webAppRoutes,
+];
+
+export const buildApi = async (parts: ServerParts): Promise<Api> => {
+  const { TRUST_PROXY, RATE_LIMIT_PER_MINUTE } = parts.settings;
+  const answerError = answerErrors(parts.log);
+  const api = fastify({
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: 30 * SECOND,
+    trustProxy: TRUST_PROXY.length > 0 && TRUST_PROXY,
+    frameworkErrors: answerError,
+    return503OnClosing: false,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(serializerCompiler);
+  api.setErrorHandler(answerError);
+  api.addHook('onRequest', (_, reply, done) => {
+    reply.headers(BASE_HEADERS);
+    done();
+  });
+  await limitRate(api, RATE_LIMIT_PER_MINUTE);
+  api.setNotFoundHandler(() => {
+    throw new Refusal(404, 'not_found', 'There is nothing at this address.');
+  });
+  for (const addRoutes of ROUTES) await addRoutes(api, parts);
+  return api;
+};

@@ -1,0 +1,27 @@
+import rateLimit from '@fastify/rate-limit';
+import { MINUTE, SECOND } from '@livewind/core';
+
+import type { Api } from '../parts';
+import { Refusal } from './errors';
+
+const MOST_COUNTED_ADDRESSES = 50_000;
+
+export const limitRate = async (api: Api, perMinute: number): Promise<void> => {
+  if (perMinute === 0) return;
+  await api.register(rateLimit, {
+    global: false,
+    max: perMinute,
+    timeWindow: MINUTE,
+    cache: MOST_COUNTED_ADDRESSES,
+    allowList: (request) => request.routeOptions.url === '/health',
+    errorResponseBuilder: (_, { ttl }) =>
+      new Refusal(
+        429,
+        'too_many_requests',
+        `An address may send ${perMinute} requests a minute.`,
+        ttl / SECOND
+      ),
+  });
+  // One hook for all, so that unknown paths count too.
+  api.addHook('onRequest', api.rateLimit());
+};

@@ -1,0 +1,34 @@
+/** What the web app's pages may load. Nothing upgrades to HTTPS, so that it also runs on a LAN. */
+const PAGE_POLICY: Record<string, string[]> = {
+  'default-src': ["'self'"],
+  // The chart's renderer is WebAssembly.
+  'script-src': ["'self'", "'wasm-unsafe-eval'"],
+  // React Native for the web writes its styles inline.
+  'style-src': ["'self'", "'unsafe-inline'"],
+  'img-src': ["'self'", 'data:', 'blob:'],
+  'worker-src': ["'self'", 'blob:'],
+  'connect-src': ["'self'"],
+  'frame-src': ["'self'"],
+  'object-src': ["'none'"],
+  'base-uri': ["'none'"],
+  'form-action': ["'self'"],
+  'frame-ancestors': ["'none'"],
+};
+
+/** On every answer. */
+export const BASE_HEADERS = {
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'x-content-type-options': 'nosniff',
+};
+
+/** On the web app's files, over the base. */
+export const PAGE_HEADERS = {
+  'content-security-policy': Object.entries(PAGE_POLICY)
+    .map(([directive, sources]) => [directive, ...sources].join(' '))
+    .join('; '),
+  // A sign-in popup must be able to answer the page that opened it.
+  'cross-origin-opener-policy': 'same-origin-allow-popups',
+  'referrer-policy': 'strict-origin-when-cross-origin',
+  'permissions-policy': 'geolocation=(self), camera=(), microphone=()',
+  'x-frame-options': 'DENY',
+};
