@@ -1,0 +1,44 @@
+import { resolve } from 'node:path';
+
+import {
+  type RunningServer,
+  type RunOptions,
+  runServer,
+} from '../../server/src/run';
+import { StartError } from '../../server/src/startError';
+import { demoStationsAt } from './demo/stations';
+import { startStandinFeeds } from './standinFeeds';
+
+const demoDataDirOf = ({
+  DEMO_DATA_DIR,
+  DATA_DIR,
+}: NodeJS.ProcessEnv): string => {
+  const folder = resolve(DEMO_DATA_DIR?.trim() || 'data-demo');
+  if (folder === resolve(DATA_DIR?.trim() || 'data'))
+    throw new StartError(
+      'The setting DEMO_DATA_DIR must name another folder than DATA_DIR, so that made-up wind stays apart from real wind.'
+    );
+  return folder;
+};
+
+/** The real server and readers, on made-up wind. The real feeds, key and database are never touched. */
+export const runDemo = async (
+  env: NodeJS.ProcessEnv = process.env,
+  options: Pick<RunOptions, 'log' | 'webDir'> = {}
+): Promise<RunningServer> => {
+  const DATA_DIR = demoDataDirOf(env);
+  const startedAt = Date.now();
+  const feeds = await startStandinFeeds({
+    stations: (now) => demoStationsAt(now, startedAt),
+  });
+  try {
+    const server = await runServer(
+      { ...env, ...feeds.env, DATA_DIR, DATABASE_URL: undefined },
+      { ...options, demo: true }
+    );
+    return { ...server, close: () => server.close().finally(feeds.close) };
+  } catch (error) {
+    await feeds.close();
+    throw error;
+  }
+};
