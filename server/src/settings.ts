@@ -8,10 +8,12 @@ import {
 } from './settingKinds';
 import { StartError } from './startError';
 
-const proxySchema = z.union(
-  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')],
-  'must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8'
-);
+const proxySchema = z
+  .union(
+    [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')],
+    'must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8'
+  )
+  .refine((range) => !range.endsWith('/0'), 'must not trust every address');
 
 const settingsSchema = z.object({
   HOST: z

@@ -5,6 +5,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import type { Log } from '../log';
 import { isDatabaseOutage } from '../storage/outage';
+import { BASE_HEADERS } from './securityHeaders';
 
 export const BODY_LIMIT_BYTES = 16 * 1024;
 
@@ -56,6 +57,6 @@ export const answerErrors =
       reply.header('retry-after', Math.ceil(retryAfterSeconds));
     reply
       .code(statusCode)
-      .header('cache-control', 'no-store')
+      .headers({ ...BASE_HEADERS, 'cache-control': 'no-store' })
       .send({ error: code, message } satisfies ErrorAnswer);
   };

@@ -6,7 +6,7 @@ import type { DescribedStation, WindRecords } from './windStore';
 
 const RETRY_AFTER = 2 * SECOND;
 /** Two days at 300 stations. Beyond it the oldest go, so that an outage cannot use up the memory. */
-const MOST_WAITING_READINGS = 150_000;
+export const MOST_WAITING_READINGS = 150_000;
 const READINGS_PER_SAVE = 5000;
 
 const keyOf = ({ stationId, observedAt }: Reading): string =>
