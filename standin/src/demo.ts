@@ -6,7 +6,7 @@ import {
   runServer,
 } from '../../server/src/run';
 import { StartError } from '../../server/src/startError';
-import { demoStationsAt } from './demo/stations';
+import { demoStationsAt } from './madeUp/stations';
 import { startStandinFeeds } from './standinFeeds';
 
 const demoDataDirOf = ({
