@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">LiveWind</string>
+    <string name="app_name" translatable="false">Live Wind</string>
 </resources>

@@ -1,9 +1,8 @@
 <resources>
-
-    <!-- Base application theme. -->
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
+        <!-- Also the launch screen. -->
+        <item name="android:windowBackground">@color/screen</item>
+        <item name="colorAccent">@color/action</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
     </style>
-
 </resources>
