@@ -6,7 +6,6 @@ import {
   FURTHEST_AHEAD,
   type Measurement,
   type Reading,
-  toIso,
 } from '@livewind/core';
 
 import type { FeedBatch, FeedSink, FeedStation } from '../feeds/contract';
@@ -74,9 +73,8 @@ export class Intake implements FeedSink {
       const isTimely =
         observedAt >= now - RETENTION && observedAt <= now + FURTHEST_AHEAD;
       if (!isTimely || !this.index.isMapped(stationId)) continue;
-      const time = toIso(observedAt);
-      const key = `${stationId} ${time}`;
-      const held = news.get(key) ?? this.index.readingAt(stationId, time);
+      const key = `${stationId} ${observedAt}`;
+      const held = news.get(key) ?? this.index.readingAt(stationId, observedAt);
       const reading = reviseReading(measurement, held, now);
       if (reading) news.set(key, reading);
     }

@@ -3,13 +3,26 @@ import {
   type FeedHealth,
   type FeedId,
   feedOf,
-  timeOf,
   toIso,
 } from '@livewind/core';
 
 import type { FeedStatus } from '../feeds/contract';
 import type { Log } from '../log';
-import type { LiveIndex } from './liveIndex';
+import type { LiveIndex, LiveStation } from './liveIndex';
+
+type Yields = Record<FeedId, Pick<FeedHealth, 'newestReadingAt' | 'stations'>>;
+
+const yieldsOf = (active: readonly LiveStation[]): Yields =>
+  Object.fromEntries(
+    FEED_IDS.map((id) => {
+      const times = active
+        .filter(({ station }) => feedOf(station.id) === id)
+        .map(({ latestAt }) => latestAt);
+      const newestReadingAt =
+        times.length > 0 ? toIso(Math.max(...times)) : null;
+      return [id, { newestReadingAt, stations: times.length }];
+    })
+  ) as Yields;
 
 /** How each feed is doing, as told by whichever server polls. */
 export class FeedBoard {
@@ -19,6 +32,7 @@ export class FeedBoard {
       { id, state: 'starting', problem: null, lastSuccessAt: null },
     ])
   );
+  private readonly yields = new WeakMap<readonly LiveStation[], Yields>();
 
   constructor(
     private readonly index: LiveIndex,
@@ -44,16 +58,9 @@ export class FeedBoard {
 
   health(now: number): FeedHealth[] {
     const active = this.index.activeStations(now);
-    return this.statuses.map((status) => {
-      const times = active
-        .filter(({ station }) => feedOf(station.id) === status.id)
-        .map(({ latest }) => timeOf(latest));
-      return {
-        ...status,
-        newestReadingAt: times.length > 0 ? toIso(Math.max(...times)) : null,
-        stations: times.length,
-      };
-    });
+    const yields = this.yields.get(active) ?? yieldsOf(active);
+    this.yields.set(active, yields);
+    return this.statuses.map((status) => ({ ...status, ...yields[status.id] }));
   }
 
   private isCutOff(): boolean {

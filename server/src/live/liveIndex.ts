@@ -8,6 +8,7 @@ import {
   type Station,
   supersedes,
   timeOf,
+  toIso,
   type Wind,
 } from '@livewind/core';
 
@@ -22,7 +23,7 @@ export interface LiveStation {
   /** Oldest first. It ends with `latest`, however old that is. */
   readonly history: readonly Reading[];
   readonly latest: Reading;
-  readonly inactiveAt: number;
+  readonly latestAt: number;
 }
 
 export type NewsListener = (readings: Reading[]) => void;
@@ -64,20 +65,21 @@ export class LiveIndex {
     return this.reporting.get(stationId);
   }
 
-  readingAt(stationId: string, observedAt: string): Reading | undefined {
-    return this.find(stationId)?.history.findLast(
-      (reading) => reading.observedAt === observedAt
-    );
+  readingAt(stationId: string, time: number): Reading | undefined {
+    const held = this.find(stationId);
+    if (!held || time > held.latestAt) return undefined;
+    const observedAt = toIso(time);
+    return held.history.findLast((each) => each.observedAt === observedAt);
   }
 
   /** The same array until something in it changes. */
   activeStations(now: number): readonly LiveStation[] {
     if (!this.active || now >= this.active.until) {
       const stations = [...this.reporting.values()]
-        .filter(({ inactiveAt }) => now < inactiveAt)
+        .filter(({ latestAt }) => now < latestAt + ACTIVE_FOR)
         .sort((a, b) => (a.station.id < b.station.id ? -1 : 1));
       const until = stations.reduce(
-        (soonest, { inactiveAt }) => Math.min(soonest, inactiveAt),
+        (soonest, { latestAt }) => Math.min(soonest, latestAt + ACTIVE_FOR),
         Infinity
       );
       this.active = { stations, until };
@@ -101,13 +103,14 @@ export class LiveIndex {
   private hold(reading: Reading, now: number): boolean {
     const station = this.mapped.get(reading.stationId);
     if (!station) return false;
-    const rival = this.readingAt(station.id, reading.observedAt);
+    const time = timeOf(reading);
+    const rival = this.readingAt(station.id, time);
     if (rival && (isSameWind(reading, rival) || !supersedes(reading, rival)))
       return false;
 
     const held = this.find(station.id);
     const merged =
-      held && timeOf(reading) <= timeOf(held.latest)
+      held && time <= held.latestAt
         ? mergeReadings(held.history, [reading])
         : [...(held?.history ?? []), reading];
     // With nothing recent the index is −1, which keeps just the last reading.
@@ -117,8 +120,8 @@ export class LiveIndex {
     if (!history.includes(reading)) return false;
 
     const latest = history[history.length - 1];
-    const inactiveAt = timeOf(latest) + ACTIVE_FOR;
-    this.reporting.set(station.id, { station, history, latest, inactiveAt });
+    const latestAt = timeOf(latest);
+    this.reporting.set(station.id, { station, history, latest, latestAt });
     return true;
   }
 }

@@ -4,17 +4,15 @@ import {
   errorAnswerSchema,
   mergeReadings,
   MINUTE,
-  type Reading,
   type ReadingsAnswer,
   readingsAnswerSchema,
-  timeOf,
-  trendOf,
 } from '@livewind/core';
 import { z } from 'zod';
 
 import { AnswerCache } from '../http/answerCache';
 import { PackedAnswer } from '../http/packedAnswer';
 import { HELD_HISTORY } from '../live/liveIndex';
+import { recentWindOf } from '../live/recentWind';
 import type { Routes } from '../parts';
 import { loadHistory } from '../storage/windStore';
 import { knownStation, stationPathSchema } from './knownStation';
@@ -30,9 +28,6 @@ const windowQuerySchema = z.object({
     .max(MOST_MINUTES, MINUTES_RULE)
     .default(CHART_MINUTES),
 });
-
-const readingsSince = (history: readonly Reading[], since: number): Reading[] =>
-  history.slice(history.findLastIndex((each) => timeOf(each) < since) + 1);
 
 const write = (answer: ReadingsAnswer): Buffer =>
   Buffer.from(JSON.stringify(answer));
@@ -59,19 +54,20 @@ export const readingRoutes: Routes = (api, { index, db }) => {
       const { id } = request.params;
       const { history } = knownStation(index, id);
       const now = Date.now();
-      const since = now - request.query.minutes * MINUTE;
-      const held = readingsSince(history, since);
-      const trend = trendOf(history, now).word;
+      const span = request.query.minutes * MINUTE;
+      const recent = recentWindOf(history, span, now);
 
-      if (now - since > HELD_HISTORY) {
-        const readings = mergeReadings(held, await loadHistory(db, id, since));
-        const answer = new PackedAnswer(write({ readings, trend }), 'quick');
+      if (span > HELD_HISTORY) {
+        const stored = await loadHistory(db, id, now - span);
+        const readings = mergeReadings(recent.readings, stored);
+        const answer = new PackedAnswer(
+          write({ ...recent, readings }),
+          'quick'
+        );
         return answer.send(request, reply);
       }
       return answers
-        .get(`${id} ${held.length} ${trend}`, history, () =>
-          write({ readings: held, trend })
-        )
+        .get(`${id} ${span}`, recent, () => write(recent))
         .send(request, reply);
     }
   );

@@ -28,6 +28,8 @@ export const sqliteDialect = (dataDir: string): Dialect => {
   });
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
+  // A batch touches a page per station; a longer log copies each page back less often.
+  database.pragma('wal_autocheckpoint = 8000');
   database.pragma('foreign_keys = ON');
   // SQLite opens a read-only file without complaint; only a write finds it out.
   database.pragma('user_version = 0');
