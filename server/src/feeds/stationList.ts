@@ -8,6 +8,7 @@ export const refreshedDaily = <List extends object>(
   const cache = new LRUCache<'list', List>({
     max: 1,
     ttl: DAY,
+    ttlResolution: 0,
     allowStale: true,
     noDeleteOnFetchRejection: true,
     fetchMethod: load,
