@@ -23,7 +23,5 @@ export const install = () => {
     ? ['install', '--no-save']
     : ['ci'];
   // The build tools are needed under NODE_ENV=production too.
-  npm([...command, '--include=dev', '--no-audit', '--no-fund'], {
-    LIVE_WIND_INSTALLING: '1',
-  });
+  npm([...command, '--include=dev', '--no-audit', '--no-fund']);
 };
