@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import fastify from 'fastify';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 
 import { answerErrors } from '../../src/http/errors';
+import { openDatabase } from '../../src/storage/database';
 import { loadHistory, saveWind } from '../../src/storage/windStore';
-import { newDatabase, onPostgres } from '../support/testDatabase';
+import { newDatabase, onPostgres, relayTo } from '../support/testDatabase';
 import { followStream } from '../support/streamClient';
 import { eventually, startServer } from '../support/testServer';
 import {
@@ -58,6 +59,18 @@ it('answers writes with 503 while the database is away', async () => {
   bringBack();
   expect(await statusOf(writeMany(db))).toBe(200);
 });
+
+it.runIf(onPostgres)(
+  'answers 503 in the end when the database hangs',
+  async () => {
+    const line = await relayTo((await newDatabase()).env);
+    const db = await openDatabase(line.env);
+    onTestFinished(() => db.destroy());
+    line.hang();
+    expect(await statusOf(writeMany(db))).toBe(503);
+    expect(await statusOf(writeMany(db))).toBe(200);
+  }
+);
 
 it('does not take a wrong query for an outage', async () => {
   const db = await (await newDatabase()).open();

@@ -35,7 +35,7 @@ export const tempFolder = (): string => {
 /** Another way to the same PostgreSQL database, which can be cut without touching the others. */
 export const relayTo = async (
   env: TestDatabase['env']
-): Promise<Omit<TestDatabase, 'open'>> => {
+): Promise<Omit<TestDatabase, 'open'> & { hang: () => void }> => {
   const url = new URL(env.DATABASE_URL!);
   const port = Number(url.port);
   const sockets = new Set<Socket>();
@@ -64,7 +64,9 @@ export const relayTo = async (
     takeAway();
     relay.close();
   });
-  return { env: { ...env, DATABASE_URL: url.href }, takeAway };
+  /** The open connections fall silent; new ones work. */
+  const hang = () => sockets.forEach((socket) => socket.unpipe());
+  return { env: { ...env, DATABASE_URL: url.href }, takeAway, hang };
 };
 
 const newPostgres = async (DATA_DIR: string) => {

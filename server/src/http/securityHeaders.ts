@@ -6,6 +6,7 @@ const PAGE_POLICY: Record<string, string[]> = {
   // React Native for the web writes its styles inline.
   'style-src': ["'self'", "'unsafe-inline'"],
   'img-src': ["'self'", 'data:', 'blob:'],
+  'font-src': ["'self'", 'data:'],
   'worker-src': ["'self'", 'blob:'],
   'connect-src': ["'self'"],
   'frame-src': ["'self'"],
