@@ -15,7 +15,7 @@ const doOnce = async (name, isDone, job) => {
   await withLock(inCheckout(`dist/.${name}.lock`), () => isDone() || job());
 };
 
-export const installIfNeeded = () => doOnce('install', isInstalled, install);
+const installIfNeeded = () => doOnce('install', isInstalled, install);
 
 export const buildIfOutdated = (name) => {
   const { sources, products, build } = TARGETS[name];

@@ -24,10 +24,7 @@ const FORGET_EVERY = 10 * MINUTE;
 
 export type Poll = (options: PollingOptions) => Promise<void>;
 
-export interface WindFlow extends Pick<
-  ServerParts,
-  'index' | 'board' | 'backlog'
-> {
+interface WindFlow extends Pick<ServerParts, 'index' | 'board' | 'backlog'> {
   /** Keeps the map fed until the server stops, and resolves once all is saved. */
   run: (poll: Poll) => Promise<void>;
 }

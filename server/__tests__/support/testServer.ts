@@ -63,5 +63,3 @@ export const startServer = async (
       ),
   };
 };
-
-export type TestServer = Awaited<ReturnType<typeof startServer>>;

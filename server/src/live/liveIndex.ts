@@ -26,7 +26,7 @@ export interface LiveStation {
   readonly latestAt: number;
 }
 
-export type NewsListener = (readings: Reading[]) => void;
+type NewsListener = (readings: Reading[]) => void;
 
 export const isSameWind = (a: Wind, b: Wind): boolean =>
   a.speedKt === b.speedKt &&

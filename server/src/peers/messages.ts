@@ -17,7 +17,7 @@ const messageSchema = z.discriminatedUnion('kind', [
     ),
   }),
 ]);
-export type PeerMessage = z.infer<typeof messageSchema>;
+type PeerMessage = z.infer<typeof messageSchema>;
 
 export const writeMessage = (message: PeerMessage): string =>
   JSON.stringify(message, (key, value) =>

@@ -14,7 +14,7 @@ const POLLER_LOCK = 0x77696e64;
 const PULSE_EVERY = SECOND;
 const LONGEST_WITHOUT_PULSE = 8 * SECOND;
 
-export interface PeerDuties {
+interface PeerDuties {
   url: string;
   serverId: string;
   board: FeedBoard;
