@@ -1,3 +1,9 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    ['module-resolver', { alias: require('./aliases') }],
+    // zod ships `export * as`, which React Native's preset leaves alone.
+    '@babel/plugin-transform-export-namespace-from',
+    'react-native-worklets/plugin',
+  ],
 };

@@ -1,9 +1,7 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
 
-AppRegistry.registerComponent(appName, () => App);
+import { name } from './app.json';
+import { launch } from './src/launch';
+
+const Root = launch();
+AppRegistry.registerComponent(name, () => Root);

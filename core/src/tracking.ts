@@ -24,7 +24,8 @@ export const byDistance = (
 export interface TrackingFacts {
   /** Every station, nearest first; empty when the rider's position is unknown. */
   nearby: readonly NearbyStation[];
-  latest: Readonly<Record<string, Reading | undefined>>;
+  /** Gives nothing for a station that has left the map. */
+  latestOf: (stationId: string) => Reading | undefined;
   homeStationId: string | null;
   /** The station that was last tracked as the closest. */
   lastClosestId: string | null;
@@ -43,14 +44,14 @@ export interface Tracked {
 
 export const chooseTracked = ({
   nearby,
-  latest,
+  latestOf,
   homeStationId,
   lastClosestId,
   now,
   offline,
 }: TrackingFacts): Tracked | null => {
   const passes = (id: string, test: typeof isLive): boolean => {
-    const reading = latest[id];
+    const reading = latestOf(id);
     return reading !== undefined && test(reading, now);
   };
   // Offline, a reading's age says nothing about whether its station still reports.

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { PersistGate } from 'redux-persist/integration/react';
+
+import { WindStack } from '@navigators/WindStack';
+import type { Stores } from '@store/index';
+
+import { ForegroundWork } from './ForegroundWork';
+
+export const WindApp = ({ store, persistor }: Stores): ReactElement => (
+  <GestureHandlerRootView style={styles.root}>
+    <SafeAreaProvider>
+      <Provider store={store}>
+        <PersistGate persistor={persistor}>
+          <ForegroundWork />
+          <WindStack />
+        </PersistGate>
+      </Provider>
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
+);
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

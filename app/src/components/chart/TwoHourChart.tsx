@@ -1,0 +1,72 @@
+import type { Reading, Trend } from '@livewind/core';
+import { type ComponentProps, type ReactElement, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { unitText } from '@utils/windText';
+
+import { chartSentence } from './chartWords';
+import { Crosshair } from './Crosshair';
+import { LazySeries } from './LazySeries';
+import { PlotGrid } from './PlotGrid';
+import { PlotMessage } from './PlotMessage';
+import { SeriesKey } from './SeriesKey';
+import { usePlot } from './usePlot';
+
+interface Props {
+  readings: readonly Reading[];
+  trend: Trend;
+  live: boolean;
+  /** What to say when there are no readings. */
+  empty: ComponentProps<typeof PlotMessage>;
+}
+
+export const TwoHourChart = ({
+  readings,
+  trend,
+  live,
+  empty,
+}: Props): ReactElement => {
+  const [width, setWidth] = useState(0);
+  const screen = useWindowDimensions();
+  const plot = usePlot(
+    readings,
+    width,
+    Math.round(Math.max(200, Math.min(420, screen.height * 0.33)))
+  );
+  const marksTrend = trend.word !== null;
+  const hasGusts = readings.some(({ gustKt }) => gustKt !== null);
+
+  return (
+    <View
+      testID={live ? 'chart-live' : 'chart-grey'}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <Crosshair
+        plot={plot}
+        readings={readings}
+        summary={chartSentence(readings, trend, plot.unit)}
+        seriesKey={
+          <SeriesKey
+            unitName={unitText(plot.unit)}
+            live={live}
+            hasGusts={hasGusts}
+            marksTrend={marksTrend}
+          />
+        }>
+        {width > 0 && (
+          <PlotGrid
+            plot={plot}
+            readings={readings}
+            live={live}
+            marksTrend={marksTrend}
+          />
+        )}
+        {width > 0 && readings.length > 0 && (
+          <View testID="series" style={StyleSheet.absoluteFill}>
+            <LazySeries plot={plot} readings={readings} live={live} />
+          </View>
+        )}
+        {readings.length === 0 && <PlotMessage {...empty} />}
+      </Crosshair>
+    </View>
+  );
+};

@@ -1,0 +1,158 @@
+import { type Reading, timeOf } from '@livewind/core';
+import {
+  Circle,
+  DashPathEffect,
+  Group,
+  Line as Segment,
+} from '@shopify/react-native-skia';
+import {
+  Fragment,
+  memo,
+  type ReactElement,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+} from 'react';
+import {
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { AreaRange, CartesianChart, Line } from 'victory-native';
+
+import { paintOf, usePalette } from '@assets/theme';
+
+import { type Plot, seriesRows, startOf, xOf, yOf } from './plot';
+import {
+  GUST_DASHES,
+  GUST_STROKE,
+  SPEED_STROKE,
+  seriesColors,
+} from './seriesLook';
+
+const Y_KEYS: ('speed' | 'gust' | 'bandFloor')[] = [
+  'speed',
+  'gust',
+  'bandFloor',
+];
+/** The grid has the axes. */
+const NO_AXIS = { tickCount: 0, lineWidth: 0, labelOffset: 0 };
+const Y_AXES = [NO_AXIS];
+/** Passes through every reading, and never overshoots one. */
+const CURVE = 'monotoneX';
+const SLIDE_MS = 600;
+
+export interface SeriesProps {
+  plot: Plot;
+  readings: readonly Reading[];
+  live: boolean;
+}
+
+/** The gust band, the two lines and a dot on each reading. */
+export const WindSeries = memo(
+  ({ plot, readings, live }: SeriesProps): ReactElement => {
+    const palette = usePalette();
+    const colors = seriesColors(palette, live);
+    const { width, height, left, right, top, bottom } = plot;
+    const rows = useMemo(
+      () => seriesRows(readings, plot.unit),
+      [readings, plot.unit]
+    );
+    const dot = Math.max(
+      1.5,
+      Math.min(4.5, (right - left) / readings.length / 3.2)
+    );
+
+    // What is new is uncovered from the reading before it. Reanimated skips this under reduced motion.
+    const hiddenWidth = useSharedValue(0);
+    const newest = rows[rows.length - 1].time;
+    const drawnUntil = useRef(newest);
+    useLayoutEffect(() => {
+      if (newest > drawnUntil.current) {
+        hiddenWidth.set(width - xOf(plot, drawnUntil.current) - dot - 1);
+        hiddenWidth.set(withTiming(0, { duration: SLIDE_MS }));
+      }
+      drawnUntil.current = newest;
+    }, [newest, plot, width, dot, hiddenWidth]);
+    const uncovered = useDerivedValue(() => ({
+      x: 0,
+      y: 0,
+      width: width - hiddenWidth.get(),
+      height,
+    }));
+
+    return (
+      <CartesianChart
+        data={rows}
+        xKey="time"
+        yKeys={Y_KEYS}
+        domain={{ x: [startOf(plot), plot.end], y: [0, plot.axis.top] }}
+        padding={{ left, top, right: width - right, bottom: height - bottom }}
+        explicitSize={{ width, height }}
+        xAxis={NO_AXIS}
+        yAxis={Y_AXES}
+        // Drawn outside victory's clip, which would halve the dots on the plot's edges.
+        renderOutside={({ points }) => (
+          <Group clip={uncovered}>
+            <AreaRange
+              upperPoints={points.gust}
+              lowerPoints={points.bandFloor}
+              curveType={CURVE}
+              color={colors.gust}
+              opacity={0.18}
+            />
+            <Line
+              points={points.gust}
+              curveType={CURVE}
+              color={colors.gust}
+              strokeWidth={GUST_STROKE}>
+              <DashPathEffect intervals={GUST_DASHES} />
+            </Line>
+            <Line
+              points={points.speed}
+              curveType={CURVE}
+              color={colors.speed}
+              strokeWidth={SPEED_STROKE}
+              strokeCap="round"
+              strokeJoin="round"
+            />
+            {readings.map((reading) => {
+              const speed = {
+                x: xOf(plot, timeOf(reading)),
+                y: yOf(plot, reading.speedKt),
+              };
+              const gust =
+                reading.gustKt === null
+                  ? null
+                  : { x: speed.x, y: yOf(plot, reading.gustKt) };
+              return (
+                <Fragment key={reading.observedAt}>
+                  {/* The stem ties a gust to its speed where no band does. */}
+                  {gust && (
+                    <Segment
+                      p1={speed}
+                      p2={gust}
+                      color={colors.gust}
+                      opacity={0.25}
+                      strokeWidth={1}
+                    />
+                  )}
+                  {gust && (
+                    <Circle c={gust} r={dot * 0.6} color={colors.gust} />
+                  )}
+                  <Circle c={speed} r={dot + 1} color={colors.speed} />
+                  <Circle
+                    c={speed}
+                    r={dot - 0.5}
+                    color={paintOf(reading.speedKt, live).fill}
+                  />
+                </Fragment>
+              );
+            })}
+          </Group>
+        )}>
+        {() => null}
+      </CartesianChart>
+    );
+  }
+);

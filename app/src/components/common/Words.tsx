@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { FONTS, usePalette } from '@assets/theme';
+
+import { useTextScale } from './useTextScale';
+
+export interface WordsProps extends TextProps {
+  size?: number;
+  weight?: keyof typeof FONTS;
+  color?: string;
+  /** Caps the growth of text that is large already, or that must fit on the map. */
+  largestScale?: number;
+}
+
+/** The app's one text element. */
+export const Words = ({
+  size = 14,
+  weight = 'regular',
+  color,
+  largestScale,
+  style,
+  ...text
+}: WordsProps): ReactElement => {
+  const palette = usePalette();
+  const fontSize = size * useTextScale(largestScale);
+  const type = {
+    fontFamily: FONTS[weight],
+    fontSize,
+    lineHeight: Math.round(fontSize * 1.25),
+    color: color ?? palette.text,
+  };
+  return <Text allowFontScaling={false} style={[type, style]} {...text} />;
+};

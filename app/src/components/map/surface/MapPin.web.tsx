@@ -1,0 +1,57 @@
+import { Marker } from 'maplibre-gl';
+import {
+  type ReactElement,
+  useContext,
+  useLayoutEffect,
+  useState,
+} from 'react';
+import { createPortal } from 'react-dom';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { Tappable } from '@components/common/Tappable';
+
+import type { MapPinProps } from './contract';
+import { useNewsBlink } from './useNewsBlink';
+import { WebMapContext } from './webMap.web';
+
+export const MapPin = ({
+  lat,
+  lon,
+  layer,
+  label,
+  news,
+  onPress,
+  children,
+}: MapPinProps): ReactElement => {
+  const map = useContext(WebMapContext);
+  const [marker] = useState(() =>
+    new Marker({ element: document.createElement('div') }).setLngLat([lon, lat])
+  );
+
+  useLayoutEffect(() => {
+    if (map) marker.addTo(map);
+    return () => void marker.remove();
+  }, [map, marker]);
+  useLayoutEffect(() => {
+    marker.setLngLat([lon, lat]).getElement().style.zIndex = String(layer);
+  }, [marker, lat, lon, layer]);
+
+  const opacity = useNewsBlink(news);
+  const blink = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  return createPortal(
+    <Animated.View style={blink}>
+      {onPress ? (
+        <Tappable aria-label={label} onPress={onPress}>
+          {children}
+        </Tappable>
+      ) : (
+        <View role="img" aria-label={label}>
+          {children}
+        </View>
+      )}
+    </Animated.View>,
+    marker.getElement()
+  );
+};

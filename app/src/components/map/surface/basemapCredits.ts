@@ -1,0 +1,4 @@
+import type { Credited } from '@components/wind/SourceCredit';
+
+/** Google's map shows its own credit. */
+export const BASEMAP_CREDITS: Credited[] = [];

@@ -1,0 +1,35 @@
+import type { Box, Position } from '@livewind/core';
+import type { ReactNode, Ref } from 'react';
+
+import type { Viewport } from '../viewport';
+
+/** Close enough to tell any two stations apart, in the viewport's zoom. */
+export const CLOSEST_ZOOM = 14;
+
+export interface MapCamera {
+  show: (box: Box) => void;
+  zoomBy: (levels: number) => void;
+}
+
+export interface MapSurfaceProps {
+  ref?: Ref<MapCamera>;
+  firstBox: Box;
+  /** Room that cards take at the bottom, kept clear of the map's own logo. */
+  bottomInset: number;
+  onSettle: (viewport: Viewport) => void;
+  /** The rider has moved the map by hand. */
+  onGesture?: () => void;
+  children: ReactNode;
+}
+
+export interface MapPinProps extends Position {
+  /** Higher layers lie on top. */
+  layer: number;
+  label: string;
+  /** Changes whenever anything drawn changes. */
+  look: string;
+  /** The pin blinks once when this changes. */
+  news?: string;
+  onPress?: () => void;
+  children: ReactNode;
+}

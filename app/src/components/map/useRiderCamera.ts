@@ -1,0 +1,50 @@
+import { type Box, COVERAGE_BOX, type Position } from '@livewind/core';
+import { type RefObject, useEffect, useRef, useState } from 'react';
+
+import { useWindSelector } from '@store/hooks';
+import { selectLocating, selectRiderPosition } from '@store/rider/selectors';
+
+import type { MapCamera } from './surface/contract';
+import { boxAround } from './viewport';
+
+const NEARBY_KM = 30;
+
+const homeBoxOf = (rider: Position | null): Box =>
+  rider ? boxAround(rider, NEARBY_KM) : COVERAGE_BOX;
+
+interface RiderCamera {
+  camera: RefObject<MapCamera | null>;
+  firstBox: Box;
+  /** Goes to the rider at once, and again when a position that is being looked for arrives. */
+  returnToRider: () => void;
+  /** The rider has chosen a view, which a late position must not take away. */
+  keepView: () => void;
+}
+
+/** Starts at the rider, or at the coverage area when location is denied. */
+export const useRiderCamera = (): RiderCamera => {
+  const camera = useRef<MapCamera>(null);
+  const position = useWindSelector(selectRiderPosition);
+  const locating = useWindSelector(selectLocating);
+  const [firstBox] = useState(() => homeBoxOf(position));
+  const awaitsFix = useRef(true);
+
+  useEffect(() => {
+    if (!awaitsFix.current || (locating !== 'found' && locating !== 'denied'))
+      return;
+    awaitsFix.current = locating === 'denied';
+    camera.current?.show(homeBoxOf(position));
+  }, [locating, position]);
+
+  return {
+    camera,
+    firstBox,
+    returnToRider: () => {
+      awaitsFix.current = true;
+      if (position) camera.current?.show(homeBoxOf(position));
+    },
+    keepView: () => {
+      awaitsFix.current = false;
+    },
+  };
+};

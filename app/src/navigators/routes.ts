@@ -1,0 +1,11 @@
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type WindRoutes = {
+  Map: undefined;
+  Station: { stationId: string };
+};
+
+export type ScreenProps<Route extends keyof WindRoutes> = StackScreenProps<
+  WindRoutes,
+  Route
+>;

@@ -1,0 +1,13 @@
+import { SECOND } from '@livewind/core';
+import axios from 'axios';
+import { z } from 'zod';
+
+import { SERVER_URL } from '@config/server';
+
+// The web's content policy forbids the code that zod would generate.
+z.config({ jitless: true });
+
+export const serverClient = axios.create({
+  baseURL: SERVER_URL,
+  timeout: 10 * SECOND,
+});

@@ -1,0 +1,2 @@
+export const connectToEvents = (url: string): EventSource =>
+  new EventSource(url);

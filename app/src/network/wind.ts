@@ -1,0 +1,85 @@
+import {
+  type HealthAnswer,
+  healthAnswerSchema,
+  type Reading,
+  readingSchema,
+  readingsAnswerSchema,
+  stationsAnswerSchema,
+  stationSchema,
+  CHART_MINUTES,
+} from '@livewind/core';
+import { isAxiosError } from 'axios';
+import { z } from 'zod';
+
+import { serverClient } from './client';
+
+/** The app has no use for the country, so a server that adds one does not break it. */
+export const knownStationSchema = stationSchema.omit({ country: true });
+export type KnownStation = z.infer<typeof knownStationSchema>;
+
+const stationReportSchema = knownStationSchema.extend({
+  latest: readingSchema,
+});
+export type StationReport = z.infer<typeof stationReportSchema>;
+
+const allStationsSchema = stationsAnswerSchema.extend({
+  stations: z.array(stationReportSchema),
+});
+
+export interface ClockCheck {
+  serverTime: number;
+  /**
+   * The device's time on asking. Were it taken on arrival, an answer that waited out the phone's sleep would turn
+   * the app's clock back, and old wind would look live.
+   */
+  askedAt: number;
+}
+
+const getWithClock = async <Answer>(
+  path: string,
+  schema: z.ZodType<Answer>,
+  signal?: AbortSignal
+): Promise<Answer & { clock: ClockCheck }> => {
+  const askedAt = Date.now();
+  const { data, headers } = await serverClient.get(path, { signal });
+  const serverTime = Date.parse(String(headers.date));
+  if (Number.isNaN(serverTime))
+    throw new Error('The answer does not say what time it is.');
+  return { ...schema.parse(data), clock: { serverTime, askedAt } };
+};
+
+const stationPath = (stationId: string): string =>
+  `/stations/${encodeURIComponent(stationId)}`;
+
+export const fetchAllStations = (
+  signal: AbortSignal
+): Promise<{ stations: StationReport[]; demo?: true; clock: ClockCheck }> =>
+  getWithClock('/stations', allStationsSchema, signal);
+
+export const fetchOneStation = (
+  stationId: string,
+  signal?: AbortSignal
+): Promise<StationReport & { clock: ClockCheck }> =>
+  getWithClock(stationPath(stationId), stationReportSchema, signal);
+
+export const fetchHistory = async (stationId: string): Promise<Reading[]> => {
+  const { data } = await serverClient.get(
+    `${stationPath(stationId)}/readings`,
+    { params: { minutes: CHART_MINUTES } }
+  );
+  return readingsAnswerSchema.parse(data).readings;
+};
+
+const feedStatesSchema = z.object({
+  feeds: z.array(healthAnswerSchema.shape.feeds.element.pick({ state: true })),
+});
+
+export const fetchFeedStates = async (
+  signal: AbortSignal
+): Promise<HealthAnswer['feeds'][number]['state'][]> =>
+  feedStatesSchema
+    .parse((await serverClient.get('/health', { signal })).data)
+    .feeds.map(({ state }) => state);
+
+export const isNotFound = (error: unknown): boolean =>
+  isAxiosError(error) && error.response?.status === 404;

@@ -1,0 +1,153 @@
+import { type Box, COVERAGE_BOX } from '@livewind/core';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAP_MARGIN, TARGET } from '@assets/theme';
+import { preloadSeries } from '@components/chart/LazySeries';
+import { DemoTag } from '@components/common/DemoTag';
+import { OfflineStrip } from '@components/common/OfflineStrip';
+import { Strip } from '@components/common/Strip';
+import { BandKey } from '@components/map/controls/BandKey';
+import { CoverageNotice } from '@components/map/controls/CoverageNotice';
+import { FloatingButton } from '@components/map/controls/FloatingButton';
+import { TrackedPill } from '@components/map/controls/TrackedPill';
+import { LiveMarkers } from '@components/map/layers/LiveMarkers';
+import { RiderDot } from '@components/map/layers/RiderDot';
+import { NoPositionSheet } from '@components/map/sheets/NoPositionSheet';
+import { SourcesSheet } from '@components/map/sheets/SourcesSheet';
+import { StationSheet } from '@components/map/sheets/StationSheet';
+import { MapSurface } from '@components/map/surface/MapSurface';
+import { useRiderCamera } from '@components/map/useRiderCamera';
+import { boxHolding, type Viewport, widen } from '@components/map/viewport';
+import type { ScreenProps } from '@navigators/routes';
+import type { KnownStation } from '@network/wind';
+import {
+  selectFeedsDown,
+  selectLastFetchAt,
+} from '@store/connection/selectors';
+import { useWindDispatch, useWindSelector } from '@store/hooks';
+import { askForLocation } from '@store/rider/followRider';
+
+type OpenSheet =
+  | { kind: 'station'; stationId: string }
+  | { kind: 'sources' | 'denied' | 'unavailable' };
+
+export const LiveMapScreen = ({
+  navigation,
+}: ScreenProps<'Map'>): ReactElement => {
+  const { t } = useTranslation('map');
+  const dispatch = useWindDispatch();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const { camera, firstBox, returnToRider, keepView } = useRiderCamera();
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const feedsDown = useWindSelector(selectFeedsDown);
+  const isUp =
+    useWindSelector((state) => selectLastFetchAt(state) !== null) &&
+    viewport !== null;
+  useEffect(() => (isUp ? preloadSeries() : undefined), [isUp]);
+
+  const closeSheet = (): void => setSheet(null);
+  const openStation = (stationId: string): void => {
+    closeSheet();
+    navigation.navigate('Station', { stationId });
+  };
+  const show = (box: Box): void => {
+    keepView();
+    camera.current?.show(box);
+  };
+  const zoomBy = (levels: number): void => {
+    keepView();
+    camera.current?.zoomBy(levels);
+  };
+  const pressMarker = (members: KnownStation[]): void =>
+    members.length === 1
+      ? setSheet({ kind: 'station', stationId: members[0].id })
+      : show(widen(boxHolding(members), 0.35));
+  const locate = async (): Promise<void> => {
+    returnToRider();
+    const outcome = await dispatch(askForLocation());
+    if (outcome === 'denied' || outcome === 'unavailable')
+      setSheet({ kind: outcome });
+  };
+
+  return (
+    <View style={styles.screen}>
+      <MapSurface
+        ref={camera}
+        firstBox={firstBox}
+        bottomInset={bottom + TARGET + MAP_MARGIN}
+        onSettle={setViewport}
+        onGesture={keepView}>
+        <RiderDot />
+        {viewport && <LiveMarkers viewport={viewport} onPress={pressMarker} />}
+      </MapSurface>
+      <View
+        pointerEvents="box-none"
+        style={[styles.overlay, { top, right, bottom, left }]}>
+        <View pointerEvents="box-none" style={styles.notices}>
+          <TrackedPill onOpen={openStation} onLocate={locate} />
+          <OfflineStrip />
+          {feedsDown && <Strip glyph="alert-outline" text={t('feedsDown')} />}
+          {viewport && (
+            <CoverageNotice
+              viewport={viewport}
+              onShowCoverage={() => show(COVERAGE_BOX)}
+            />
+          )}
+          <View pointerEvents="none" style={styles.tag}>
+            <DemoTag />
+          </View>
+        </View>
+        <BandKey onSources={() => setSheet({ kind: 'sources' })} />
+        <View pointerEvents="box-none" style={styles.buttons}>
+          <FloatingButton
+            glyph="plus"
+            label={t('zoomIn')}
+            onPress={() => zoomBy(1)}
+          />
+          <FloatingButton
+            glyph="minus"
+            label={t('zoomOut')}
+            onPress={() => zoomBy(-1)}
+          />
+          <FloatingButton
+            glyph="crosshairs-gps"
+            label={t('locate')}
+            onPress={locate}
+          />
+        </View>
+      </View>
+      {sheet?.kind === 'station' && (
+        <StationSheet
+          stationId={sheet.stationId}
+          onDetails={openStation}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.kind === 'sources' && <SourcesSheet onClose={closeSheet} />}
+      {(sheet?.kind === 'denied' || sheet?.kind === 'unavailable') && (
+        <NoPositionSheet why={sheet.kind} onClose={closeSheet} />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  overlay: {
+    position: 'absolute',
+    margin: MAP_MARGIN,
+    justifyContent: 'space-between',
+  },
+  notices: { maxWidth: 440, gap: 6 },
+  tag: { alignItems: 'flex-start' },
+  buttons: {
+    position: 'absolute',
+    right: 0,
+    bottom: TARGET + 2 * MAP_MARGIN,
+    gap: 8,
+  },
+});

@@ -1,0 +1,45 @@
+import type { Position } from '@livewind/core';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+
+import { savedAs } from '../saved';
+
+// The position is saved so that a relaunch has its closest station at once. It never leaves the device.
+const schema = z.object({
+  position: z.object({ lat: z.number(), lon: z.number() }).nullable(),
+  /** The system's question has been answered, and comes again only when the rider asks for it. */
+  answered: z.boolean(),
+});
+
+export type Locating = 'searching' | 'found' | 'denied' | 'unavailable';
+type Rider = z.infer<typeof schema> & { locating: Locating };
+
+const initialState: Rider = {
+  position: null,
+  answered: false,
+  locating: 'searching',
+};
+
+const slice = createSlice({
+  name: 'rider',
+  initialState,
+  reducers: {
+    riderFound: (_, { payload }: PayloadAction<Position>): Rider => ({
+      position: payload,
+      answered: true,
+      locating: 'found',
+    }),
+    locationDenied: (): Rider => ({
+      position: null,
+      answered: true,
+      locating: 'denied',
+    }),
+    locationUnavailable: (state) => {
+      state.locating = 'unavailable';
+    },
+  },
+});
+
+export const { riderFound, locationDenied, locationUnavailable } =
+  slice.actions;
+export const riderReducer = savedAs('rider', slice.reducer, { schema });

@@ -1,0 +1,67 @@
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+
+import { precompress } from './web/plugins/precompress.mts';
+import { subsetFonts } from './web/plugins/subsetFonts.mts';
+import { compileWorklets } from './web/plugins/worklets.mts';
+
+const require = createRequire(import.meta.url);
+const aliases: Record<string, string> = require('./aliases.js');
+const nativeWeb = path.dirname(
+  require.resolve('react-native-web/package.json')
+);
+const victorySource = path.join(
+  path.dirname(require.resolve('victory-native')),
+  '../src/index.ts'
+);
+const scripts = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
+const page = (name: string): string =>
+  path.join(import.meta.dirname, 'web', `${name}.html`);
+
+export default defineConfig(({ mode }) => ({
+  root: 'web',
+  plugins: [compileWorklets(), subsetFonts(), react(), precompress()],
+  define: {
+    global: 'globalThis',
+    __DEV__: JSON.stringify(mode !== 'production'),
+  },
+  resolve: {
+    extensions: [
+      ...scripts.map((ending) => `.web${ending}`),
+      ...scripts,
+      '.json',
+    ],
+    alias: [
+      ...Object.entries(aliases).map(([find, replacement]) => ({
+        find,
+        replacement,
+      })),
+      {
+        find: /^react-native(-web)?$/,
+        replacement: `${nativeWeb}/dist/index.js`,
+      },
+      { find: /^react-native-web\//, replacement: `${nativeWeb}/` },
+      // Its ES build re-exports a type as if it were a value.
+      {
+        find: /^react-native-element-dropdown$/,
+        replacement: 'react-native-element-dropdown/lib/commonjs/index.js',
+      },
+      // The default locale files register with a second copy of moment, which leaves dates in English.
+      { find: /^moment\/locale\//, replacement: 'moment/dist/locale/' },
+      { find: /^victory-native$/, replacement: victorySource },
+    ],
+  },
+  build: {
+    outDir: '../../dist/web',
+    emptyOutDir: true,
+    assetsInlineLimit: 0,
+    chunkSizeWarningLimit: 2000,
+    reportCompressedSize: false,
+    rolldownOptions: {
+      input: ['index'].map(page),
+      moduleTypes: { '.js': 'jsx' },
+    },
+  },
+}));
