@@ -57,7 +57,6 @@ export default defineConfig(({ mode }) => ({
     outDir: '../../dist/web',
     emptyOutDir: true,
     assetsInlineLimit: 0,
-    chunkSizeWarningLimit: 2000,
     reportCompressedSize: false,
     rolldownOptions: {
       input: ['index'].map(page),

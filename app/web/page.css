@@ -10,3 +10,8 @@ body,
 #root {
   display: flex;
 }
+
+/* A sheet's backdrop takes the focus on opening, and its ring would frame the whole map. */
+[aria-modal] [data-testid='TouchableOpacity'] {
+  outline: none;
+}

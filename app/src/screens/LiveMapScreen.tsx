@@ -1,4 +1,4 @@
-import { type Box, COVERAGE_BOX } from '@livewind/core';
+import type { Box } from '@livewind/core';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,7 +19,7 @@ import { NoPositionSheet } from '@components/map/sheets/NoPositionSheet';
 import { SourcesSheet } from '@components/map/sheets/SourcesSheet';
 import { StationSheet } from '@components/map/sheets/StationSheet';
 import { MapSurface } from '@components/map/surface/MapSurface';
-import { useRiderCamera } from '@components/map/useRiderCamera';
+import { COVERAGE_VIEW, useRiderCamera } from '@components/map/useRiderCamera';
 import { boxHolding, type Viewport, widen } from '@components/map/viewport';
 import type { ScreenProps } from '@navigators/routes';
 import type { KnownStation } from '@network/wind';
@@ -94,7 +94,7 @@ export const LiveMapScreen = ({
           {viewport && (
             <CoverageNotice
               viewport={viewport}
-              onShowCoverage={() => show(COVERAGE_BOX)}
+              onShowCoverage={() => show(COVERAGE_VIEW)}
             />
           )}
           <View pointerEvents="none" style={styles.tag}>

@@ -5,12 +5,14 @@ import { useWindSelector } from '@store/hooks';
 import { selectLocating, selectRiderPosition } from '@store/rider/selectors';
 
 import type { MapCamera } from './surface/contract';
-import { boxAround } from './viewport';
+import { boxAround, widen } from './viewport';
 
 const NEARBY_KM = 30;
+/** With room for the markers on its edges. */
+export const COVERAGE_VIEW: Box = widen(COVERAGE_BOX, 0.08);
 
 const homeBoxOf = (rider: Position | null): Box =>
-  rider ? boxAround(rider, NEARBY_KM) : COVERAGE_BOX;
+  rider ? boxAround(rider, NEARBY_KM) : COVERAGE_VIEW;
 
 interface RiderCamera {
   camera: RefObject<MapCamera | null>;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Words } from '@components/common/Words';
 import type { KnownStation } from '@network/wind';
@@ -24,5 +25,17 @@ export const StationFacts = ({
       ? t('reportsHourly')
       : t('reportsEvery', { minutes: station.cadenceMin }),
   ];
-  return <Words>{facts.filter(Boolean).join(' · ')}</Words>;
+  return (
+    <View style={styles.facts}>
+      {facts
+        .filter((fact) => fact !== false)
+        .map((fact) => (
+          <Words key={fact}>{fact}</Words>
+        ))}
+    </View>
+  );
 };
+
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16, rowGap: 4 },
+});
