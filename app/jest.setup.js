@@ -1,0 +1,30 @@
+/* eslint-env jest */
+require('react-native-reanimated').setUpTests();
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest')
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock.js')
+);
+jest.mock('react-native-localize', () =>
+  require('react-native-localize/mock/jest')
+);
+jest.mock('react-native-permissions', () =>
+  require('react-native-permissions/mock')
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);
+jest.mock('react-native-config', () => ({}));
+jest.mock('@react-native-community/geolocation', () => ({
+  setRNConfiguration: jest.fn(),
+  watchPosition: jest.fn(),
+  clearWatch: jest.fn(),
+}));
+jest.mock('react-native-maps', () => require('./__tests__/doubles/googleMap'));
+jest.mock(
+  'react-native-sse',
+  () => require('./__tests__/doubles/eventStream').EventStream
+);
