@@ -31,7 +31,15 @@ export const TwoHourChart = ({
   const plot = usePlot(
     readings,
     width,
-    Math.round(Math.max(200, Math.min(420, screen.height * 0.33)))
+    Math.round(
+      Math.max(
+        200,
+        Math.min(
+          420,
+          screen.height * (screen.width > screen.height ? 0.5 : 0.33)
+        )
+      )
+    )
   );
   const marksTrend = trend.word !== null;
   const hasGusts = readings.some(({ gustKt }) => gustKt !== null);
@@ -45,12 +53,14 @@ export const TwoHourChart = ({
         readings={readings}
         summary={chartSentence(readings, trend, plot.unit)}
         seriesKey={
-          <SeriesKey
-            unitName={unitText(plot.unit)}
-            live={live}
-            hasGusts={hasGusts}
-            marksTrend={marksTrend}
-          />
+          readings.length > 0 && (
+            <SeriesKey
+              unitName={unitText(plot.unit)}
+              live={live}
+              hasGusts={hasGusts}
+              marksTrend={marksTrend}
+            />
+          )
         }>
         {width > 0 && (
           <PlotGrid

@@ -12,34 +12,46 @@ const schema = z.object({
 });
 
 export type Locating = 'searching' | 'found' | 'denied' | 'unavailable';
-type Rider = z.infer<typeof schema> & { locating: Locating };
+type Rider = z.infer<typeof schema> & {
+  locating: Locating;
+  askedSinceLaunch: boolean;
+};
 
 const initialState: Rider = {
   position: null,
   answered: false,
   locating: 'searching',
+  askedSinceLaunch: false,
 };
 
 const slice = createSlice({
   name: 'rider',
   initialState,
   reducers: {
-    riderFound: (_, { payload }: PayloadAction<Position>): Rider => ({
+    locationAsked: (state): Rider => ({ ...state, askedSinceLaunch: true }),
+    riderFound: (state, { payload }: PayloadAction<Position>): Rider => ({
+      ...state,
       position: payload,
       answered: true,
       locating: 'found',
     }),
-    locationDenied: (): Rider => ({
+    locationDenied: (state): Rider => ({
+      ...state,
       position: null,
       answered: true,
       locating: 'denied',
     }),
-    locationUnavailable: (state) => {
-      state.locating = 'unavailable';
-    },
+    locationUnavailable: (state): Rider => ({
+      ...state,
+      locating: 'unavailable',
+    }),
   },
 });
 
-export const { riderFound, locationDenied, locationUnavailable } =
-  slice.actions;
+export const {
+  locationAsked,
+  riderFound,
+  locationDenied,
+  locationUnavailable,
+} = slice.actions;
 export const riderReducer = savedAs('rider', slice.reducer, { schema });

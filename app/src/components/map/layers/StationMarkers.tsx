@@ -20,7 +20,7 @@ import { placeMarkers } from './placeMarkers';
 import { groupsInView, indexStations } from './stationGroups';
 import { MARKER_LARGEST_SCALE, StationMarker } from './StationMarker';
 
-const NAMED_ZOOM = 9.5;
+const NAMED_ZOOM = 8.8;
 
 const selectStationIndex = createSelector(selectActiveStations, indexStations);
 
