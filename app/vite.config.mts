@@ -17,8 +17,6 @@ const victorySource = path.join(
   '../src/index.ts'
 );
 const scripts = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
-const page = (name: string): string =>
-  path.join(import.meta.dirname, 'web', `${name}.html`);
 
 export default defineConfig(({ mode }) => ({
   root: 'web',
@@ -43,11 +41,6 @@ export default defineConfig(({ mode }) => ({
         replacement: `${nativeWeb}/dist/index.js`,
       },
       { find: /^react-native-web\//, replacement: `${nativeWeb}/` },
-      // Its ES build re-exports a type as if it were a value.
-      {
-        find: /^react-native-element-dropdown$/,
-        replacement: 'react-native-element-dropdown/lib/commonjs/index.js',
-      },
       // The default locale files register with a second copy of moment, which leaves dates in English.
       { find: /^moment\/locale\//, replacement: 'moment/dist/locale/' },
       { find: /^victory-native$/, replacement: victorySource },
@@ -59,7 +52,6 @@ export default defineConfig(({ mode }) => ({
     assetsInlineLimit: 0,
     reportCompressedSize: false,
     rolldownOptions: {
-      input: ['index'].map(page),
       moduleTypes: { '.js': 'jsx' },
     },
   },

@@ -12,3 +12,9 @@ const isOwnInstall =
   ['install', 'ci'].includes(command) && relative(project, root) === '';
 
 if (!isOwnInstall) await getReady(...Object.keys(TARGETS));
+// An install without the development tools has no husky, and needs no hook.
+else
+  await import('husky').then(
+    ({ default: installHooks }) => installHooks(),
+    () => {}
+  );

@@ -7,6 +7,8 @@ import {
   useState,
 } from 'react';
 
+import { CAN_DRAW } from '@device/graphics.web';
+
 import { PlotMessage } from './PlotMessage';
 import type { SeriesProps } from './WindSeries';
 
@@ -19,6 +21,7 @@ let loading: Promise<boolean> | undefined;
 // Skia must be running before anything that imports it is evaluated.
 const loadRenderer = (): Promise<boolean> =>
   (loading ??= (async () => {
+    if (!CAN_DRAW) return false;
     try {
       const { LoadSkiaWeb } =
         await import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb');

@@ -15,6 +15,8 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { usePalette } from '@assets/theme';
+import { Words } from '@components/common/Words';
+import { CAN_DRAW } from '@device/graphics.web';
 
 import { Basemap } from './Basemap.web';
 import { CLOSEST_ZOOM, type MapSurfaceProps } from './contract';
@@ -64,7 +66,7 @@ export const MapSurface = ({
   );
 
   useEffect(() => {
-    if (!container.current) return;
+    if (!container.current || !CAN_DRAW) return;
     const map = createMap(container.current);
     created.current = map;
     map.touchZoomRotate.disableRotation();
@@ -93,8 +95,13 @@ export const MapSurface = ({
       <div
         ref={container}
         data-testid="map-surface"
-        style={{ ...FILL, background: sea }}
-      />
+        style={{ ...FILL, background: sea }}>
+        {!CAN_DRAW && (
+          <div style={MESSAGE}>
+            <Words size={16}>{t('noWebGl')}</Words>
+          </div>
+        )}
+      </div>
       {loadedMap && (
         <WebMapContext value={loadedMap}>
           <Basemap map={loadedMap} />
@@ -107,3 +114,10 @@ export const MapSurface = ({
 
 // Its own stacking context keeps the pins under the controls.
 const FILL: CSSProperties = { position: 'absolute', inset: 0, zIndex: 0 };
+const MESSAGE: CSSProperties = {
+  ...FILL,
+  display: 'grid',
+  placeContent: 'center',
+  padding: 32,
+  textAlign: 'center',
+};
