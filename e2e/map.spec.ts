@@ -1,0 +1,68 @@
+import { expect } from '@playwright/test';
+
+import {
+  BEACH_MAST,
+  HVIDE_SANDE,
+  LEUCATE,
+} from '../server/__tests__/support/wind';
+import { standingAt, windyCoast } from './support/coast';
+import { markerOf, pillOf, test } from './support/riderTest';
+
+test.beforeEach(({ server }) => server.take(windyCoast()));
+
+test('check 1: markers show knots and arrows, and the pill the closest station', async ({
+  page,
+}) => {
+  await page.goto('/');
+
+  await expect(pillOf(page)).toContainText(/Leucate.*18.*kt.*closest/);
+  for (const [station, knots] of [
+    [LEUCATE, /^18\D+24/],
+    [BEACH_MAST, /^11/],
+  ] as const) {
+    const badge = markerOf(page, station).getByTestId('wind-live');
+    await expect(badge).toBeInViewport();
+    await expect(badge).toHaveText(knots);
+    await expect(badge.getByTestId('downwind-arrow')).toBeVisible();
+  }
+});
+
+test('the pill follows a rider who moves', async ({ page, context }) => {
+  await page.goto('/');
+  await expect(pillOf(page)).toContainText('Leucate');
+
+  await context.setGeolocation(standingAt(BEACH_MAST));
+
+  await expect(pillOf(page)).toContainText(/Beach mast.*11.*closest/);
+});
+
+test.describe('with location denied', () => {
+  test.use({ permissions: [] });
+
+  test('check 10: the pill asks for a pin or location, over the coverage area', async ({
+    page,
+  }) => {
+    await page.goto('/');
+
+    await expect(pillOf(page)).toContainText('Pin a spot or allow location');
+    await expect(markerOf(page, HVIDE_SANDE)).toBeInViewport();
+    await expect(markerOf(page, LEUCATE)).toBeInViewport();
+    await expect(page.getByText('No stations here yet')).toBeHidden();
+  });
+});
+
+test.describe('in Lisbon', () => {
+  test.use({ geolocation: standingAt({ lat: 38.7, lon: -9.2 }) });
+
+  test('the map says that it has no stations, and leads to the covered area', async ({
+    page,
+  }) => {
+    await page.goto('/');
+    await expect(page.getByText('No stations here yet')).toBeVisible();
+
+    await page.getByRole('button', { name: 'Show the covered area' }).tap();
+
+    await expect(markerOf(page, HVIDE_SANDE)).toBeInViewport();
+    await expect(page.getByText('No stations here yet')).toBeHidden();
+  });
+});
