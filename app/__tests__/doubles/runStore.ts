@@ -1,3 +1,4 @@
+import type { Stop } from '@device/foreground';
 import {
   selectNow,
   selectOffline,
@@ -10,11 +11,20 @@ import { standingOf } from '@utils/standing';
 
 import { pass } from './phone';
 
+let stops: Stop[] = [];
+
+/** Lets the last save finish: redux-persist's one write queue would stall on a timer that the next test discards. */
+const quit = async () => {
+  stops.splice(0).forEach((stop) => stop());
+  await pass(100);
+};
+afterEach(quit);
+
 /** The store as the app runs it in the foreground, with no screens. */
 export const runStore = async () => {
   const { store, persistor } = createStore();
   await pass(0);
-  const stops = [store.dispatch(keepTime()), store.dispatch(keepWindFresh())];
+  stops = [store.dispatch(keepTime()), store.dispatch(keepWindFresh())];
   await pass(0);
   const latest = ({ id }: { id: string }) =>
     store.getState().stations.latest[id];
@@ -29,10 +39,6 @@ export const runStore = async () => {
         selectOffline(store.getState())
       ),
     showsBanner: () => selectShowsOfflineBanner(store.getState()),
-    quit: async () => {
-      stops.forEach((stop) => stop());
-      await pass(100);
-      persistor.pause();
-    },
+    quit,
   };
 };
