@@ -55,58 +55,60 @@ export const TrackedWind = ({
     .filter(Boolean)
     .join(' · ');
   const why = t(`reason.${reason}`);
+  const label = spokenList(
+    station.name,
+    spokenReading(reading, wind, unit),
+    why,
+    distance,
+    loaded && trendText(trend, unit),
+    note
+  );
 
   return (
     <Tappable
       testID="tracked-pill"
-      aria-label={spokenList(
-        station.name,
-        spokenReading(reading, wind, unit),
-        why,
-        distance,
-        loaded && trendText(trend, unit),
-        note
-      )}
       onPress={() => onOpen(stationId)}
-      style={[card, styles.pill]}>
-      <View style={styles.row}>
-        <Words
-          size={18}
-          weight="bold"
-          color={palette.title}
-          numberOfLines={2}
-          largestScale={1.6}
-          style={styles.name}>
-          {station.name}
-        </Words>
-        <WindBadge
-          wind={reading}
-          live={live}
-          unit={unit}
-          namesUnit
-          size={24}
-          largestScale={1.3}
-        />
-      </View>
-      <View style={[styles.row, styles.wrapping]}>
-        <Words color={palette.quiet}>
-          {[why, !isFar && distance].filter(Boolean).join(' · ')}
-        </Words>
-        {farText && (
-          <Words size={16} weight="bold" color={palette.danger}>
-            {farText}
+      style={card}>
+      <View role="img" aria-label={label} style={styles.pill}>
+        <View style={styles.row}>
+          <Words
+            size={18}
+            weight="bold"
+            color={palette.title}
+            numberOfLines={2}
+            largestScale={1.6}
+            style={styles.name}>
+            {station.name}
           </Words>
-        )}
-        {loaded && trend.word !== null && (
-          <TrendLine brief trend={trend} current={current} size={14} />
-        )}
-        <Words
-          weight={live ? 'regular' : 'bold'}
-          color={live ? palette.text : palette.quiet}>
-          {ageText(wind)}
-        </Words>
+          <WindBadge
+            wind={reading}
+            live={live}
+            unit={unit}
+            namesUnit
+            size={24}
+            largestScale={1.3}
+          />
+        </View>
+        <View style={[styles.row, styles.wrapping]}>
+          <Words color={palette.quiet}>
+            {[why, !isFar && distance].filter(Boolean).join(' · ')}
+          </Words>
+          {farText && (
+            <Words size={16} weight="bold" color={palette.danger}>
+              {farText}
+            </Words>
+          )}
+          {loaded && trend.word !== null && (
+            <TrendLine brief trend={trend} current={current} size={14} />
+          )}
+          <Words
+            weight={live ? 'regular' : 'bold'}
+            color={live ? palette.text : palette.quiet}>
+            {ageText(wind)}
+          </Words>
+        </View>
+        {note !== '' && <Words color={palette.quiet}>{note}</Words>}
       </View>
-      {note !== '' && <Words color={palette.quiet}>{note}</Words>}
     </Tappable>
   );
 };

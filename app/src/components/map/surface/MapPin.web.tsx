@@ -40,17 +40,14 @@ export const MapPin = ({
   const opacity = useNewsBlink(news);
   const blink = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
+  const picture = (
+    <View role="img" aria-label={label}>
+      {children}
+    </View>
+  );
   return createPortal(
     <Animated.View style={blink}>
-      {onPress ? (
-        <Tappable aria-label={label} onPress={onPress}>
-          {children}
-        </Tappable>
-      ) : (
-        <View role="img" aria-label={label}>
-          {children}
-        </View>
-      )}
+      {onPress ? <Tappable onPress={onPress}>{picture}</Tappable> : picture}
     </Animated.View>,
     marker.getElement()
   );
