@@ -25,7 +25,7 @@ const LADDERS: Record<WindUnit, [top: number, step: number][]> = {
     [30, 10],
     [40, 10],
     [50, 10],
-    [100, 20],
+    [80, 20],
   ],
   'km/h': [
     [40, 10],
