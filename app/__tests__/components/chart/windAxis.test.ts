@@ -40,14 +40,11 @@ describe.each(WIND_UNITS)('the wind axis in %s', (unit) => {
 
   it('does not jump back when the peak eases by a tenth', () => {
     fc.assert(
-      fc.property(
-        knots.filter((kt) => kt < 90),
-        (peakKt) => {
-          const peak = fromKnots(peakKt, unit);
-          const inUse = windAxisFor(peak, unit);
-          expect(windAxisFor(peak * 0.9, unit, inUse)).toBe(inUse);
-        }
-      ),
+      fc.property(knots, (peakKt) => {
+        const peak = fromKnots(peakKt, unit);
+        const inUse = windAxisFor(peak, unit);
+        expect(windAxisFor(peak * 0.9, unit, inUse)).toBe(inUse);
+      }),
       SEEDED
     );
   });
