@@ -8,6 +8,7 @@ export const markerRedrawn = jest.fn();
 
 export class Marker extends Component<ViewProps> {
   redraw = () => markerRedrawn(this.props.accessibilityLabel);
+  setNativeProps = jest.fn();
 
   render() {
     return <View testID="map-pin" {...this.props} />;
