@@ -18,11 +18,17 @@ import {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { AreaRange, CartesianChart, Line } from 'victory-native';
+import {
+  Area,
+  CartesianChart,
+  Line,
+  type PointsArray,
+  useAreaPath,
+} from 'victory-native';
 
 import { paintOf, usePalette } from '@assets/theme';
 
-import { type Plot, seriesRows, startOf, xOf, yOf } from './plot';
+import { type Plot, seriesRows, startOf, xOf, yOf, yOfShown } from './plot';
 import {
   GUST_DASHES,
   GUST_STROKE,
@@ -47,6 +53,34 @@ export interface SeriesProps {
   readings: readonly Reading[];
   live: boolean;
 }
+
+interface BandProps {
+  gusts: PointsArray;
+  speeds: PointsArray;
+  bottom: number;
+  color: string;
+}
+
+/** What lies under the gusts and not under the speeds. Victory's AreaRange spills upwards at a gap. */
+const GustBand = ({
+  gusts,
+  speeds,
+  bottom,
+  color,
+}: BandProps): ReactElement => {
+  const underSpeeds = useAreaPath(speeds, bottom, { curveType: CURVE }).path;
+  return (
+    <Group clip={underSpeeds} invertClip>
+      <Area
+        points={gusts}
+        y0={bottom}
+        curveType={CURVE}
+        color={color}
+        opacity={0.18}
+      />
+    </Group>
+  );
+};
 
 /** The gust band, the two lines and a dot on each reading. */
 export const WindSeries = memo(
@@ -81,6 +115,16 @@ export const WindSeries = memo(
       height,
     }));
 
+    // Victory rounds its own scale (25 up to 26), which would part the lines from the dots and the grid.
+    const placed = (points: PointsArray): PointsArray =>
+      points.map((point) => ({
+        ...point,
+        y:
+          typeof point.yValue === 'number'
+            ? yOfShown(plot, point.yValue)
+            : null,
+      }));
+
     return (
       <CartesianChart
         data={rows}
@@ -94,22 +138,21 @@ export const WindSeries = memo(
         // Drawn outside victory's clip, which would halve the dots on the plot's edges.
         renderOutside={({ points }) => (
           <Group clip={uncovered}>
-            <AreaRange
-              upperPoints={points.gust}
-              lowerPoints={points.bandFloor}
-              curveType={CURVE}
+            <GustBand
+              gusts={placed(points.gust)}
+              speeds={placed(points.bandFloor)}
+              bottom={bottom}
               color={colors.gust}
-              opacity={0.18}
             />
             <Line
-              points={points.gust}
+              points={placed(points.gust)}
               curveType={CURVE}
               color={colors.gust}
               strokeWidth={GUST_STROKE}>
               <DashPathEffect intervals={GUST_DASHES} />
             </Line>
             <Line
-              points={points.speed}
+              points={placed(points.speed)}
               curveType={CURVE}
               color={colors.speed}
               strokeWidth={SPEED_STROKE}
