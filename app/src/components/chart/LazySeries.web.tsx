@@ -7,8 +7,6 @@ import {
   useState,
 } from 'react';
 
-import { CAN_DRAW } from '@device/graphics.web';
-
 import { PlotMessage } from './PlotMessage';
 import type { SeriesProps } from './WindSeries';
 
@@ -21,12 +19,11 @@ let loading: Promise<boolean> | undefined;
 // Skia must be running before anything that imports it is evaluated.
 const loadRenderer = (): Promise<boolean> =>
   (loading ??= (async () => {
-    if (!CAN_DRAW) return false;
     try {
       const { LoadSkiaWeb } =
         await import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb');
       await LoadSkiaWeb({ locateFile: () => wasmUrl });
-      Series = (await import('./WindSeries')).WindSeries;
+      Series = (await import('./RasterSeries.web')).RasterSeries;
       return true;
     } catch {
       loading = undefined;

@@ -1,6 +1,6 @@
-import type { Reading, Trend } from '@livewind/core';
+import { type Reading, timeOf, type Trend } from '@livewind/core';
 import { type ComponentProps, type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { unitText } from '@utils/windText';
 
@@ -10,6 +10,7 @@ import { LazySeries } from './LazySeries';
 import { PlotGrid } from './PlotGrid';
 import { PlotMessage } from './PlotMessage';
 import { SeriesKey } from './SeriesKey';
+import { SlideIn } from './SlideIn';
 import { usePlot } from './usePlot';
 
 interface Props {
@@ -71,9 +72,9 @@ export const TwoHourChart = ({
           />
         )}
         {width > 0 && readings.length > 0 && (
-          <View testID="series" style={StyleSheet.absoluteFill}>
+          <SlideIn plot={plot} newest={timeOf(readings[readings.length - 1])}>
             <LazySeries plot={plot} readings={readings} live={live} />
-          </View>
+          </SlideIn>
         )}
         {readings.length === 0 && <PlotMessage {...empty} />}
       </Crosshair>

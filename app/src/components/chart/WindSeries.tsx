@@ -5,19 +5,7 @@ import {
   Group,
   Line as Segment,
 } from '@shopify/react-native-skia';
-import {
-  Fragment,
-  memo,
-  type ReactElement,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-} from 'react';
-import {
-  useDerivedValue,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { Fragment, memo, type ReactElement, useMemo } from 'react';
 import {
   Area,
   CartesianChart,
@@ -46,12 +34,13 @@ const NO_AXIS = { tickCount: 0, lineWidth: 0, labelOffset: 0 };
 const Y_AXES = [NO_AXIS];
 /** Passes through every reading, and never overshoots one. */
 const CURVE = 'monotoneX';
-const SLIDE_MS = 600;
 
 export interface SeriesProps {
   plot: Plot;
   readings: readonly Reading[];
   live: boolean;
+  /** Gives only the drawing, with no canvas of its own. */
+  headless?: boolean;
 }
 
 interface BandProps {
@@ -84,7 +73,7 @@ const GustBand = ({
 
 /** The gust band, the two lines and a dot on each reading. */
 export const WindSeries = memo(
-  ({ plot, readings, live }: SeriesProps): ReactElement => {
+  ({ plot, readings, live, headless }: SeriesProps): ReactElement => {
     const palette = usePalette();
     const colors = seriesColors(palette, live);
     const { width, height, left, right, top, bottom } = plot;
@@ -96,24 +85,6 @@ export const WindSeries = memo(
       1.5,
       Math.min(4.5, (right - left) / readings.length / 3.2)
     );
-
-    // What is new is uncovered from the reading before it. Reanimated skips this under reduced motion.
-    const hiddenWidth = useSharedValue(0);
-    const newest = rows[rows.length - 1].time;
-    const drawnUntil = useRef(newest);
-    useLayoutEffect(() => {
-      if (newest > drawnUntil.current) {
-        hiddenWidth.set(width - xOf(plot, drawnUntil.current) - dot - 1);
-        hiddenWidth.set(withTiming(0, { duration: SLIDE_MS }));
-      }
-      drawnUntil.current = newest;
-    }, [newest, plot, width, dot, hiddenWidth]);
-    const uncovered = useDerivedValue(() => ({
-      x: 0,
-      y: 0,
-      width: width - hiddenWidth.get(),
-      height,
-    }));
 
     // Victory rounds its own scale (25 up to 26), which would part the lines from the dots and the grid.
     const placed = (points: PointsArray): PointsArray =>
@@ -132,12 +103,13 @@ export const WindSeries = memo(
         yKeys={Y_KEYS}
         domain={{ x: [startOf(plot), plot.end], y: [0, plot.axis.top] }}
         padding={{ left, top, right: width - right, bottom: height - bottom }}
+        headless={headless}
         explicitSize={{ width, height }}
         xAxis={NO_AXIS}
         yAxis={Y_AXES}
         // Drawn outside victory's clip, which would halve the dots on the plot's edges.
         renderOutside={({ points }) => (
-          <Group clip={uncovered}>
+          <Group>
             <GustBand
               gusts={placed(points.gust)}
               speeds={placed(points.bandFloor)}

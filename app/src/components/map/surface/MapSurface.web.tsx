@@ -16,7 +16,6 @@ import { useTranslation } from 'react-i18next';
 
 import { usePalette } from '@assets/theme';
 import { Words } from '@components/common/Words';
-import { CAN_DRAW } from '@device/graphics.web';
 
 import { Basemap } from './Basemap.web';
 import { CLOSEST_ZOOM, type MapSurfaceProps } from './contract';
@@ -26,6 +25,9 @@ setWorkerUrl(workerUrl);
 
 /** MapLibre's tiles are twice the size of Google's, so its zoom is one less. */
 const ZOOM_OFFSET = 1;
+
+/** MapLibre throws without WebGL 2, which would blank the whole page. */
+const CAN_DRAW = document.createElement('canvas').getContext('webgl2') !== null;
 
 const boundsOf = (box: Box): [number, number, number, number] => [...box];
 
