@@ -1,6 +1,7 @@
 export * from './bands';
 export * from './coverage';
 export * from './direction';
+export * from './feedHealth';
 export * from './freshness';
 export * from './history';
 export * from './measurement';

@@ -1,5 +1,5 @@
 import {
-  type HealthAnswer,
+  type FeedHealth,
   healthAnswerSchema,
   type Reading,
   readingSchema,
@@ -35,32 +35,26 @@ export interface ClockCheck {
   askedAt: number;
 }
 
-const getWithClock = async <Answer>(
-  path: string,
-  schema: z.ZodType<Answer>,
-  signal?: AbortSignal
-): Promise<Answer & { clock: ClockCheck }> => {
-  const askedAt = Date.now();
-  const { data, headers } = await serverClient.get(path, { signal });
-  const serverTime = Date.parse(String(headers.date));
-  if (Number.isNaN(serverTime))
-    throw new Error('The answer does not say what time it is.');
-  return { ...schema.parse(data), clock: { serverTime, askedAt } };
-};
-
 const stationPath = (stationId: string): string =>
   `/stations/${encodeURIComponent(stationId)}`;
 
-export const fetchAllStations = (
+export const fetchAllStations = async (
   signal: AbortSignal
-): Promise<{ stations: StationReport[]; demo?: true; clock: ClockCheck }> =>
-  getWithClock('/stations', allStationsSchema, signal);
+): Promise<{ stations: StationReport[]; demo?: true; clock: ClockCheck }> => {
+  const askedAt = Date.now();
+  const { data, headers } = await serverClient.get('/stations', { signal });
+  const serverTime = Date.parse(String(headers.date));
+  if (Number.isNaN(serverTime))
+    throw new Error('The answer does not say what time it is.');
+  return { ...allStationsSchema.parse(data), clock: { serverTime, askedAt } };
+};
 
-export const fetchOneStation = (
-  stationId: string,
-  signal?: AbortSignal
-): Promise<StationReport & { clock: ClockCheck }> =>
-  getWithClock(stationPath(stationId), stationReportSchema, signal);
+export const fetchOneStation = async (
+  stationId: string
+): Promise<StationReport> =>
+  stationReportSchema.parse(
+    (await serverClient.get(stationPath(stationId))).data
+  );
 
 export const fetchHistory = async (stationId: string): Promise<Reading[]> => {
   const { data } = await serverClient.get(
@@ -76,10 +70,9 @@ const feedStatesSchema = z.object({
 
 export const fetchFeedStates = async (
   signal: AbortSignal
-): Promise<HealthAnswer['feeds'][number]['state'][]> =>
-  feedStatesSchema
-    .parse((await serverClient.get('/health', { signal })).data)
-    .feeds.map(({ state }) => state);
+): Promise<Pick<FeedHealth, 'state'>[]> =>
+  feedStatesSchema.parse((await serverClient.get('/health', { signal })).data)
+    .feeds;
 
 export const isNotFound = (error: unknown): boolean =>
   isAxiosError(error) && error.response?.status === 404;

@@ -1,4 +1,5 @@
 import {
+  areFeedsDown,
   FEED_IDS,
   type FeedHealth,
   type FeedId,
@@ -44,12 +45,12 @@ export class FeedBoard {
   }
 
   report(status: FeedStatus): void {
-    const wasCutOff = this.isCutOff();
+    const wasCutOff = areFeedsDown(this.statuses);
     // A server that takes over the polling does not know of earlier successes.
     const lastSuccessAt =
       status.lastSuccessAt ?? this.byId.get(status.id)?.lastSuccessAt ?? null;
     this.byId.set(status.id, { ...status, lastSuccessAt });
-    if (this.isCutOff() && !wasCutOff) {
+    if (areFeedsDown(this.statuses) && !wasCutOff) {
       this.log(
         'No wind feed can be reached, so the map gets no new readings. To look around without the internet, on made-up wind: npm run demo (or live-wind-map --demo)'
       );
@@ -61,11 +62,5 @@ export class FeedBoard {
     const yields = this.yields.get(active) ?? yieldsOf(active);
     this.yields.set(active, yields);
     return this.statuses.map((status) => ({ ...status, ...yields[status.id] }));
-  }
-
-  private isCutOff(): boolean {
-    return this.statuses.every(
-      ({ state }) => state === 'failing' || state === 'off'
-    );
   }
 }

@@ -1,6 +1,6 @@
 import { type Reading, timeOf, type Trend } from '@livewind/core';
 import { type ComponentProps, type ReactElement, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { type ScaledSize, useWindowDimensions, View } from 'react-native';
 
 import { unitText } from '@utils/windText';
 
@@ -21,6 +21,12 @@ interface Props {
   empty: ComponentProps<typeof PlotMessage>;
 }
 
+/** Upright, the chart shares the screen with the numbers above it; on its side they stand next to it. */
+const plotHeightOn = ({ width, height }: ScaledSize): number => {
+  const share = width > height ? 0.5 : 0.33;
+  return Math.round(Math.max(200, Math.min(420, height * share)));
+};
+
 export const TwoHourChart = ({
   readings,
   trend,
@@ -28,20 +34,7 @@ export const TwoHourChart = ({
   empty,
 }: Props): ReactElement => {
   const [width, setWidth] = useState(0);
-  const screen = useWindowDimensions();
-  const plot = usePlot(
-    readings,
-    width,
-    Math.round(
-      Math.max(
-        200,
-        Math.min(
-          420,
-          screen.height * (screen.width > screen.height ? 0.5 : 0.33)
-        )
-      )
-    )
-  );
+  const plot = usePlot(readings, width, plotHeightOn(useWindowDimensions()));
   const marksTrend = trend.word !== null;
   const hasGusts = readings.some(({ gustKt }) => gustKt !== null);
 

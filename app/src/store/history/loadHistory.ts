@@ -8,12 +8,11 @@ import { readingsArrived } from '../windEvents';
 import { historyAnswered, historyFailed, historyWanted } from './slice';
 
 /** Fetches a station that is not on the map, such as a silent one that is linked to or pinned. */
-export const lookUpStation =
+const lookUpStation =
   (stationId: string): WindThunk<Promise<void>> =>
   async (dispatch, getState) => {
     if (selectStationsById(getState())[stationId]) return;
-    const { clock, ...report } = await fetchOneStation(stationId);
-    dispatch(stationLookedUp(report));
+    dispatch(stationLookedUp(await fetchOneStation(stationId)));
   };
 
 export const loadHistory =

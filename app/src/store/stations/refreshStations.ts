@@ -1,4 +1,4 @@
-import { isLive } from '@livewind/core';
+import { areFeedsDown, isLive } from '@livewind/core';
 
 import { fetchAllStations, fetchFeedStates } from '@network/wind';
 
@@ -6,11 +6,6 @@ import { feedsChecked, fetchFailed, fetchSucceeded } from '../connection/slice';
 import type { WindThunk } from '../index';
 import { serverSwapped, stationsAnswered } from '../windEvents';
 import { selectIsDemo } from './selectors';
-
-const areFeedsDown = async (signal: AbortSignal): Promise<boolean> =>
-  (await fetchFeedStates(signal)).every(
-    (state) => state === 'failing' || state === 'off'
-  );
 
 export const refreshStations =
   (signal: AbortSignal): WindThunk<Promise<void>> =>
@@ -24,7 +19,9 @@ export const refreshStations =
         isLive(latest, clock.serverTime)
       );
       dispatch(
-        feedsChecked({ down: !anyLive && (await areFeedsDown(signal)) })
+        feedsChecked({
+          down: !anyLive && areFeedsDown(await fetchFeedStates(signal)),
+        })
       );
     } catch {
       if (!signal.aborted) dispatch(fetchFailed());
