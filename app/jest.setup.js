@@ -28,3 +28,7 @@ jest.mock(
   'react-native-sse',
   () => require('./__tests__/doubles/eventStream').EventStream
 );
+jest.mock('react-native-keychain', () =>
+  require('./__tests__/doubles/keychain')
+);
+require('./__tests__/doubles/mockWatchLink');

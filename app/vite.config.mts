@@ -43,6 +43,11 @@ export default defineConfig(({ mode }) => ({
       { find: /^react-native-web\//, replacement: `${nativeWeb}/` },
       // The default locale files register with a second copy of moment, which leaves dates in English.
       { find: /^moment\/locale\//, replacement: 'moment/dist/locale/' },
+      // Its ES build exports a type as if it were a value.
+      {
+        find: /^react-native-element-dropdown$/,
+        replacement: 'react-native-element-dropdown/lib/commonjs/index.js',
+      },
       { find: /^victory-native$/, replacement: victorySource },
     ],
   },

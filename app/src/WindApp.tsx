@@ -9,6 +9,7 @@ import { WindStack } from '@navigators/WindStack';
 import type { Stores } from '@store/index';
 
 import { ForegroundWork } from './ForegroundWork';
+import { WatchFeeder } from './watchLink/WatchFeeder';
 
 export const WindApp = ({ store, persistor }: Stores): ReactElement => (
   <GestureHandlerRootView style={styles.root}>
@@ -16,6 +17,7 @@ export const WindApp = ({ store, persistor }: Stores): ReactElement => (
       <Provider store={store}>
         <PersistGate persistor={persistor}>
           <ForegroundWork />
+          <WatchFeeder />
           <WindStack />
         </PersistGate>
       </Provider>

@@ -10,9 +10,13 @@ import { answerErrors, BODY_LIMIT_BYTES, Refusal } from './http/errors';
 import { limitRate } from './http/rateLimit';
 import { BASE_HEADERS } from './http/securityHeaders';
 import type { Api, Routes, ServerParts } from './parts';
+import { accountRoutes } from './routes/account';
+import { forecastRoutes } from './routes/forecast';
 import { healthRoutes } from './routes/health';
 import { openApiRoutes } from './routes/openApi';
+import { radarRoutes } from './routes/radar';
 import { readingRoutes } from './routes/readings';
+import { replayRoutes } from './routes/replay';
 import { stationRoutes } from './routes/stations';
 import { streamRoutes } from './routes/stream';
 import { webAppRoutes } from './routes/webApp';
@@ -22,6 +26,10 @@ const ROUTES: Routes[] = [
   stationRoutes,
   readingRoutes,
   streamRoutes,
+  replayRoutes,
+  forecastRoutes,
+  radarRoutes,
+  accountRoutes,
   healthRoutes,
   webAppRoutes,
 ];

@@ -3,6 +3,8 @@ import { dhmzRoutes } from './feeds/dhmz';
 import { dmiRoutes } from './feeds/dmi';
 import { meteofranceRoutes } from './feeds/meteofrance';
 import { openwindmapRoutes } from './feeds/openwindmap';
+import { dmiForecastRoutes } from './forecast/dmiForecast';
+import { radarFeedRoutes } from './radar/routes';
 import type { StandinRoute } from './route';
 
 /** All that the stand-in answers. The real services' paths never collide, so they share one origin. */
@@ -12,4 +14,6 @@ export const STANDIN_ROUTES: StandinRoute[] = [
   ...arsoRoutes,
   ...dhmzRoutes,
   ...openwindmapRoutes,
+  ...dmiForecastRoutes,
+  ...radarFeedRoutes,
 ];

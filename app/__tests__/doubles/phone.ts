@@ -14,6 +14,7 @@ import {
 
 import { NOON, RIDER } from './coast';
 import { EventStream } from './eventStream';
+import { secrets } from './keychain';
 
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 
@@ -54,5 +55,6 @@ export const resetPhone = async () => {
     return { remove: () => void appStateListeners.delete(listener) };
   });
   placeRider(RIDER);
+  secrets.clear();
   await AsyncStorage.clear();
 };

@@ -11,6 +11,7 @@ import { Platform, StatusBar, StyleSheet } from 'react-native';
 
 import { usePalette } from '@assets/theme';
 import { LiveMapScreen } from '@screens/LiveMapScreen';
+import { ReplayScreen } from '@screens/ReplayScreen';
 import { StationDetailScreen } from '@screens/StationDetailScreen';
 
 import type { WindRoutes } from './routes';
@@ -22,7 +23,11 @@ const LINKS: LinkingOptions<WindRoutes> = {
   prefixes: [],
   config: {
     initialRouteName: 'Map',
-    screens: { Map: '', Station: 'spot/:stationId' },
+    screens: {
+      Map: '',
+      Station: 'spot/:stationId',
+      Replay: 'playback',
+    },
   },
 };
 
@@ -61,6 +66,7 @@ export const WindStack = (): ReactElement => {
         }}>
         <Stack.Screen name="Map" component={LiveMapScreen} />
         <Stack.Screen name="Station" component={StationDetailScreen} />
+        <Stack.Screen name="Replay" component={ReplayScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

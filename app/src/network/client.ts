@@ -1,5 +1,5 @@
 import { SECOND } from '@livewind/core';
-import axios from 'axios';
+import axios, { isAxiosError } from 'axios';
 import { z } from 'zod';
 
 import { SERVER_URL } from '@config/server';
@@ -11,3 +11,13 @@ export const serverClient = axios.create({
   baseURL: SERVER_URL,
   timeout: 10 * SECOND,
 });
+
+export const signedWith = (
+  token: string
+): { headers: { Authorization: string } } => ({
+  headers: { Authorization: `Bearer ${token}` },
+});
+
+/** Undefined when the server gave no answer. */
+export const statusOf = (error: unknown): number | undefined =>
+  isAxiosError(error) ? error.response?.status : undefined;

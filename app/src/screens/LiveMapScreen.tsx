@@ -12,8 +12,12 @@ import { Strip } from '@components/common/Strip';
 import { BandKey } from '@components/map/controls/BandKey';
 import { CoverageNotice } from '@components/map/controls/CoverageNotice';
 import { FloatingButton } from '@components/map/controls/FloatingButton';
+import { RadarNotice } from '@components/map/controls/RadarNotice';
+import { RadarToggle } from '@components/map/controls/RadarToggle';
+import { ReplayToggle } from '@components/map/controls/ReplayToggle';
 import { TrackedPill } from '@components/map/controls/TrackedPill';
 import { LiveMarkers } from '@components/map/layers/LiveMarkers';
+import { RadarLayer } from '@components/map/layers/RadarLayer';
 import { RiderDot } from '@components/map/layers/RiderDot';
 import { NoPositionSheet } from '@components/map/sheets/NoPositionSheet';
 import { SourcesSheet } from '@components/map/sheets/SourcesSheet';
@@ -81,6 +85,7 @@ export const LiveMapScreen = ({
         bottomInset={bottom + TARGET + MAP_MARGIN}
         onSettle={setViewport}
         onGesture={keepView}>
+        <RadarLayer />
         <RiderDot />
         {viewport && <LiveMarkers viewport={viewport} onPress={pressMarker} />}
       </MapSurface>
@@ -97,12 +102,15 @@ export const LiveMapScreen = ({
               onShowCoverage={() => show(COVERAGE_VIEW)}
             />
           )}
+          {viewport && <RadarNotice viewport={viewport} />}
           <View pointerEvents="none" style={styles.tag}>
             <DemoTag />
           </View>
         </View>
         <BandKey onSources={() => setSheet({ kind: 'sources' })} />
         <View pointerEvents="box-none" style={styles.buttons}>
+          {viewport && <RadarToggle viewport={viewport} />}
+          {viewport && <ReplayToggle viewport={viewport} />}
           <FloatingButton
             glyph="plus"
             label={t('zoomIn')}

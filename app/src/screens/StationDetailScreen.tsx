@@ -93,6 +93,11 @@ export const StationDetailScreen = ({
           <HistoryCard history={history} live={wind.live} onRetry={retry} />
         </View>
       </View>
+      <ActionButton
+        kind="outlined"
+        title={t('replayHere')}
+        onPress={() => navigation.navigate('Replay', { stationId })}
+      />
       {!isWide && about}
     </ScreenFrame>
   );

@@ -8,18 +8,24 @@ import {
 } from '@reduxjs/toolkit';
 import { type Persistor, persistStore } from 'redux-persist';
 
+import { accountReducer } from './account/slice';
 import { connectionReducer } from './connection/slice';
 import { historyReducer } from './history/slice';
 import { preferencesReducer } from './preferences/slice';
+import { radarReducer } from './radar/slice';
+import { replayReducer } from './replay/slice';
 import { riderReducer } from './rider/slice';
 import { stationsReducer } from './stations/slice';
 import { rememberClosest } from './tracking/rememberClosest';
 import { trackingReducer } from './tracking/slice';
 
 const reducer = combineReducers({
+  account: accountReducer,
   connection: connectionReducer,
   history: historyReducer,
   preferences: preferencesReducer,
+  radar: radarReducer,
+  replay: replayReducer,
   rider: riderReducer,
   stations: stationsReducer,
   tracking: trackingReducer,

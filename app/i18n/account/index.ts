@@ -1,0 +1,7 @@
+import da from './da.json';
+import en from './en.json';
+import fr from './fr.json';
+import hr from './hr.json';
+import sl from './sl.json';
+
+export const account = { en, fr, hr, sl, da };

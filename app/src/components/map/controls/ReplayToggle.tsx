@@ -1,0 +1,3 @@
+import type { Viewport } from '../viewport';
+
+export const ReplayToggle = (_: { viewport: Viewport }): null => null;

@@ -1,0 +1,3 @@
+export const accountReducer = (
+  state: { token?: string | null } = { token: null }
+): { token?: string | null } => state;

@@ -1,0 +1,1 @@
+export const radarReducer = (state: object = {}): object => state;

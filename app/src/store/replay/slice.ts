@@ -1,0 +1,1 @@
+export const replayReducer = (state: object = {}): object => state;

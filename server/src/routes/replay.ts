@@ -1,0 +1,3 @@
+import type { Routes } from '../parts';
+
+export const replayRoutes: Routes = () => {};

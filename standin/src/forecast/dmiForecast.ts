@@ -1,0 +1,3 @@
+import type { StandinRoute } from '../route';
+
+export const dmiForecastRoutes: StandinRoute[] = [];
