@@ -13,12 +13,14 @@ export interface WindServer extends RunningServer {
 }
 
 /** The real server with the built web app (or the one in WEB_DIR), and the caller in the place of the feeds. */
-export const startWindServer = async (): Promise<WindServer> => {
+export const startWindServer = async (
+  settings: NodeJS.ProcessEnv = {}
+): Promise<WindServer> => {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'wind-browser-'));
   let handOver: (sink: FeedSink) => void;
   const sink = new Promise<FeedSink>((resolve) => (handOver = resolve));
   const { url, close } = await runServer(
-    { ...LOOPBACK_SETTINGS, DATA_DIR },
+    { ...LOOPBACK_SETTINGS, ...settings, DATA_DIR },
     {
       webDir: process.env.WEB_DIR,
       log: () => {},
