@@ -5,7 +5,7 @@ import { pollFeeds } from './feeds/polling';
 import { listen, stopListening } from './http/listen';
 import { consoleLog, type Log } from './log';
 import { packageRoot } from './packageRoot';
-import type { Api } from './parts';
+import type { Api, Routes } from './parts';
 import { readSettings } from './settings';
 import { openDatabase } from './storage/database';
 import { openWindFlow, type Poll } from './windFlow';
@@ -13,6 +13,8 @@ import { openWindFlow, type Poll } from './windFlow';
 export interface RunOptions {
   /** Marks the wind as made up, and keeps it out of a shared database. */
   demo?: boolean;
+  /** Served beside the server's own. */
+  extraRoutes?: Routes;
   log?: Log;
   /** Reads the feeds. */
   poll?: Poll;
@@ -29,6 +31,7 @@ export const runServer = async (
   env: NodeJS.ProcessEnv,
   {
     demo = false,
+    extraRoutes,
     log = consoleLog,
     poll = pollFeeds,
     webDir = join(packageRoot, 'dist', 'web'),
@@ -52,7 +55,9 @@ export const runServer = async (
 
   try {
     const { run, ...wind } = await openWindFlow(basics);
-    api = await buildApi({ ...basics, ...wind });
+    const parts = { ...basics, ...wind };
+    api = await buildApi(parts);
+    await extraRoutes?.(api, parts);
     const url = await listen(api, settings);
     log(`Live Wind Map is at ${url}${demo ? ', with made-up demo data' : ''}`);
     if (!settings.METEOFRANCE_API_KEY) {

@@ -1,3 +1,5 @@
+import { createPrivateKey, type KeyObject } from 'node:crypto';
+
 import { z } from 'zod';
 
 // Each message finishes the sentence "The setting NAME …".
@@ -37,6 +39,28 @@ export const originSetting = (real: string): z.ZodType<string> => {
     .transform(({ origin }) => origin)
     .default(real);
 };
+
+export const addressSetting = (real: string): z.ZodType<string> => {
+  const message = `must be an address such as ${real}`;
+  return z.url({ protocol: /^https?$/, error: message }).default(real);
+};
+
+const readPrivateKey = (text: string): KeyObject | undefined => {
+  try {
+    // Where a setting cannot hold line breaks, people write them as \n.
+    return createPrivateKey(text.replaceAll('\\n', '\n'));
+  } catch {
+    return undefined;
+  }
+};
+
+export const p8KeySetting: z.ZodType<KeyObject | undefined> = z
+  .string()
+  .transform(readPrivateKey)
+  .refine(
+    (key) => key?.asymmetricKeyDetails?.namedCurve === 'prime256v1',
+    "must be the whole text of the key's .p8 file"
+  );
 
 export const commaList = (
   item: z.ZodType<string, string>

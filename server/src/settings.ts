@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
 import {
+  addressSetting,
   commaList,
   decimalSetting,
   originSetting,
+  p8KeySetting,
   wholeSetting,
 } from './settingKinds';
 import { StartError } from './startError';
@@ -15,7 +17,20 @@ const proxySchema = z
   )
   .refine((range) => !range.endsWith('/0'), 'must not trust every address');
 
-const settingsSchema = z.object({
+const issuedIdSchema = z
+  .string()
+  .regex(
+    /^[\w.:-]+$/,
+    'must hold ids as the provider shows them, without quotes'
+  );
+
+const APPLE_KEY = [
+  'APPLE_TEAM_ID',
+  'APPLE_KEY_ID',
+  'APPLE_PRIVATE_KEY',
+] as const;
+
+const eachSettingSchema = z.object({
   HOST: z
     .union([z.ipv6(), z.hostname()], 'must be an address, such as 0.0.0.0')
     .default('127.0.0.1'),
@@ -35,9 +50,28 @@ const settingsSchema = z.object({
   DHMZ_URL: originSetting('https://vrijeme.hr'),
   OPENWINDMAP_URL: originSetting('https://api.pioupiou.fr'),
   SHORE_KM: decimalSetting(0, 20_000).default(5),
+  APPLE_CLIENT_IDS: commaList(issuedIdSchema),
+  GOOGLE_CLIENT_IDS: commaList(issuedIdSchema),
+  APPLE_JWKS_URL: addressSetting('https://appleid.apple.com/auth/keys'),
+  GOOGLE_JWKS_URL: addressSetting('https://www.googleapis.com/oauth2/v3/certs'),
+  APPLE_URL: originSetting('https://appleid.apple.com'),
+  APPLE_TEAM_ID: issuedIdSchema.optional(),
+  APPLE_KEY_ID: issuedIdSchema.optional(),
+  APPLE_PRIVATE_KEY: p8KeySetting.optional(),
   RATE_LIMIT_PER_MINUTE: wholeSetting(0, 1_000_000_000).default(1200),
   TRUST_PROXY: commaList(proxySchema),
   MAX_STREAMS: wholeSetting(0, 1_000_000).default(10_000),
+});
+
+const settingsSchema = eachSettingSchema.superRefine((settings, context) => {
+  const given = APPLE_KEY.find((name) => settings[name]);
+  const missing = APPLE_KEY.find((name) => !settings[name]);
+  if (given && missing)
+    context.addIssue({
+      code: 'custom',
+      path: [missing],
+      message: `must be set too, since ${given} is`,
+    });
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

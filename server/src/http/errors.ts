@@ -53,6 +53,7 @@ export const answerErrors =
       log(`${request.method} ${request.routeOptions.url}: ${error.stack}`);
     const { statusCode, code, message, retryAfterSeconds } =
       refusal ?? new Refusal(500, 'internal', 'The server made a mistake.');
+    if (statusCode === 401) reply.header('www-authenticate', 'Bearer');
     if (retryAfterSeconds)
       reply.header('retry-after', Math.ceil(retryAfterSeconds));
     reply

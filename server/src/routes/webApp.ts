@@ -2,7 +2,8 @@ import { join, sep } from 'node:path';
 
 import serveFiles from '@fastify/static';
 
-import { PAGE_HEADERS } from '../http/securityHeaders';
+import { providersOn } from '../accounts/providers';
+import { pageHeadersFor } from '../http/securityHeaders';
 import type { Routes } from '../parts';
 
 /** The web app's own links, which must survive a reload. */
@@ -17,7 +18,8 @@ const PAGES = {
   '/watch': 'watch.html',
 };
 
-export const webAppRoutes: Routes = async (api, { webDir }) => {
+export const webAppRoutes: Routes = async (api, { webDir, settings, demo }) => {
+  const pageHeaders = pageHeadersFor(demo ? [] : providersOn(settings));
   const hashedFiles = join(webDir, 'assets', sep);
   await api.register(serveFiles, {
     root: webDir,
@@ -27,7 +29,7 @@ export const webAppRoutes: Routes = async (api, { webDir }) => {
     cacheControl: false,
     setHeaders: (reply, file) => {
       reply.headers({
-        ...PAGE_HEADERS,
+        ...pageHeaders,
         'cache-control': file.startsWith(hashedFiles)
           ? 'public, max-age=31536000, immutable'
           : 'no-cache',

@@ -1,4 +1,4 @@
-import type { Country } from '@livewind/core';
+import type { Country, GearFields, Provider } from '@livewind/core';
 import type { Kysely } from 'kysely';
 
 // Times are milliseconds since 1970, which both databases compare alike.
@@ -24,9 +24,45 @@ export interface ReadingRow {
   direction_deg: number | null;
 }
 
+export interface UserRow {
+  id: string;
+  provider: Provider;
+  subject: string;
+  email: string | null;
+  created_at: number;
+  home_station_id: string | null;
+}
+
+export interface SessionRow {
+  token_hash: string;
+  user_id: string;
+  last_used_at: number;
+}
+
+export interface AppleGrantRow {
+  user_id: string;
+  client_id: string;
+  refresh_token: string;
+}
+
+/** A tombstone keeps nothing of what the item said. */
+export interface GearRow {
+  user_id: string;
+  id: string;
+  updated_at: number;
+  kind: GearFields['kind'] | null;
+  size: number | null;
+  unit: GearFields['unit'] | null;
+  label: string | null;
+}
+
 export interface Tables {
   stations: StationRow;
   readings: ReadingRow;
+  users: UserRow;
+  sessions: SessionRow;
+  apple_grants: AppleGrantRow;
+  gear: GearRow;
 }
 
 export type Db = Kysely<Tables>;

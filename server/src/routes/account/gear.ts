@@ -1,0 +1,101 @@
+import {
+  errorAnswerSchema,
+  GEAR_LIMIT,
+  type GearAnswer,
+  gearAnswerSchema,
+  gearEditSchema,
+  gearRemovalSchema,
+  type GearVersion,
+  noLaterThan,
+  toIso,
+} from '@livewind/core';
+import { z } from 'zod';
+
+import { Refusal } from '../../http/errors';
+import type { Api, ServerParts } from '../../parts';
+import { loadGear, saveGearChange } from '../../storage/gearStore';
+import {
+  refuseSignedOut,
+  riderOf,
+  SESSION_REFUSALS,
+  SESSION_SECURITY,
+} from './signedIn';
+
+const STAMP_RULE = 'must be a time since 1970, such as 2026-07-04T12:00:00Z';
+
+/** Clients may write their own offset, whose plus sign turns into a space in a query. */
+const stampSchema = z
+  .string(STAMP_RULE)
+  .overwrite((stamp) => stamp.replace(/ (?=\d\d:\d\d$)/, '+'))
+  .check(z.iso.datetime({ offset: true, error: STAMP_RULE }))
+  .refine((stamp) => Date.parse(stamp) >= 0, STAMP_RULE);
+
+const ANSWERS = { 200: gearAnswerSchema, ...SESSION_REFUSALS };
+
+export const gearRoutes = (api: Api, { db }: ServerParts): void => {
+  const listOf = async (userId: string): Promise<GearAnswer> => ({
+    items: await loadGear(db, userId),
+  });
+
+  const listAfter = async (
+    change: GearVersion,
+    userId: string
+  ): Promise<GearAnswer> => {
+    const verdict = await saveGearChange(
+      db,
+      userId,
+      noLaterThan(change, Date.now())
+    );
+    if (verdict === 'overLimit')
+      throw new Refusal(409, 'gear_limit', `Limit of ${GEAR_LIMIT} sizes`);
+    return verdict ? listOf(userId) : refuseSignedOut();
+  };
+
+  api.get(
+    '/me/gear',
+    {
+      schema: {
+        summary: "The user's gear",
+        security: SESSION_SECURITY,
+        response: ANSWERS,
+      },
+    },
+    (request) => listOf(riderOf(request).id)
+  );
+
+  api.put(
+    '/me/gear',
+    {
+      schema: {
+        summary: 'Adds or edits an item, unless a later change has won',
+        security: SESSION_SECURITY,
+        body: gearEditSchema.extend({ updatedAt: stampSchema }),
+        response: {
+          ...ANSWERS,
+          400: errorAnswerSchema,
+          409: errorAnswerSchema,
+        },
+      },
+    },
+    (request) =>
+      listAfter({ ...request.body, deleted: false }, riderOf(request).id)
+  );
+
+  api.delete(
+    '/me/gear',
+    {
+      schema: {
+        summary: 'Leaves a tombstone, unless a later change has won',
+        security: SESSION_SECURITY,
+        querystring: gearRemovalSchema.extend({
+          updatedAt: stampSchema.optional().describe('Now, when left out'),
+        }),
+        response: { ...ANSWERS, 400: errorAnswerSchema },
+      },
+    },
+    (request) => {
+      const { id, updatedAt = toIso(Date.now()) } = request.query;
+      return listAfter({ id, updatedAt, deleted: true }, riderOf(request).id);
+    }
+  );
+};
