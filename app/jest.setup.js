@@ -17,6 +17,15 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default
 );
+jest.mock('react-native-get-random-values', () => ({}));
+jest.mock('react-native-nitro-google-signin', () => ({
+  GoogleOneTapSignIn: {
+    configure: jest.fn(),
+    checkPlayServices: jest.fn(),
+    presentExplicitSignIn: jest.fn(),
+    signOut: jest.fn(async () => {}),
+  },
+}));
 jest.mock('react-native-config', () => ({}));
 jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),

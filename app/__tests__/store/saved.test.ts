@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { unitChosen } from '@store/preferences/slice';
-import { homeChanged } from '@store/tracking/slice';
+import { homeChanged } from '@store/account/profile';
 
 import { KASTRUP, VEDBAEK } from '../doubles/coast';
 import { resetPhone } from '../doubles/phone';
@@ -31,7 +31,7 @@ it.each([
     expect(app.standing(KASTRUP).live).toBe(true);
     expect(app.store.getState()).toMatchObject({
       preferences: { unit: 'm/s' },
-      tracking: { homeStationId: VEDBAEK.id },
+      account: { profile: { homeStationId: VEDBAEK.id } },
     });
   }
 );

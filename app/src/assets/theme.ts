@@ -77,3 +77,15 @@ export const GREY_PAINT: WindPaint = { fill: '#E6E6E6', ink: '#5E626E' };
 /** Only live wind has a colour. */
 export const paintOf = (speedKt: number, live: boolean): WindPaint =>
   live ? BAND_PAINTS[bandOf(speedKt)] : GREY_PAINT;
+
+/** As each provider's own guidelines give them. */
+export const PROVIDER_PAINTS = {
+  apple: {
+    light: { fill: '#000000', edge: '#000000', ink: '#FFFFFF' },
+    dark: { fill: '#FFFFFF', edge: '#FFFFFF', ink: '#000000' },
+  },
+  google: {
+    light: { fill: '#FFFFFF', edge: '#747775', ink: '#1F1F1F' },
+    dark: { fill: '#131314', edge: '#8E918F', ink: '#E3E3E3' },
+  },
+} as const;

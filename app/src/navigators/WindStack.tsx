@@ -3,18 +3,24 @@ import {
   DefaultTheme,
   type LinkingOptions,
   NavigationContainer,
+  useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StatusBar, StyleSheet } from 'react-native';
 
 import { usePalette } from '@assets/theme';
+import { GearItemScreen } from '@screens/GearItemScreen';
+import { GearScreen } from '@screens/GearScreen';
 import { LiveMapScreen } from '@screens/LiveMapScreen';
+import { ProfileScreen } from '@screens/ProfileScreen';
 import { ReplayScreen } from '@screens/ReplayScreen';
+import { SignInScreen } from '@screens/SignInScreen';
 import { StationDetailScreen } from '@screens/StationDetailScreen';
 
 import type { WindRoutes } from './routes';
+import { useSignInWhenRefused } from './useSignInWhenRefused';
 
 const Stack = createStackNavigator<WindRoutes>();
 
@@ -27,6 +33,10 @@ const LINKS: LinkingOptions<WindRoutes> = {
       Map: '',
       Station: 'spot/:stationId',
       Replay: 'playback',
+      Profile: 'profile',
+      Gear: 'gear',
+      GearItem: 'gear/:itemId',
+      SignIn: 'sign-in',
     },
   },
 };
@@ -35,7 +45,10 @@ const LINKS: LinkingOptions<WindRoutes> = {
 const BACK_SWIPE_EDGE = 24;
 
 export const WindStack = (): ReactElement => {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['wind', 'account', 'gear']);
+  const navigation = useNavigationContainerRef<WindRoutes>();
+  const [isReady, setReady] = useState(false);
+  useSignInWhenRefused(navigation, isReady);
   const { isDark, screen, card, text, action, border } = usePalette();
   const base = isDark ? DarkTheme : DefaultTheme;
   const theme = {
@@ -51,6 +64,8 @@ export const WindStack = (): ReactElement => {
   };
   return (
     <NavigationContainer
+      ref={navigation}
+      onReady={() => setReady(true)}
       theme={theme}
       linking={LINKS}
       documentTitle={{
@@ -67,6 +82,26 @@ export const WindStack = (): ReactElement => {
         <Stack.Screen name="Map" component={LiveMapScreen} />
         <Stack.Screen name="Station" component={StationDetailScreen} />
         <Stack.Screen name="Replay" component={ReplayScreen} />
+        <Stack.Screen
+          name="Profile"
+          component={ProfileScreen}
+          options={{ title: t('account:profile') }}
+        />
+        <Stack.Screen
+          name="Gear"
+          component={GearScreen}
+          options={{ title: t('gear:title') }}
+        />
+        <Stack.Screen
+          name="GearItem"
+          component={GearItemScreen}
+          options={{ title: t('gear:title') }}
+        />
+        <Stack.Screen
+          name="SignIn"
+          component={SignInScreen}
+          options={{ title: t('account:signIn') }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

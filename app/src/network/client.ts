@@ -21,3 +21,9 @@ export const signedWith = (
 /** Undefined when the server gave no answer. */
 export const statusOf = (error: unknown): number | undefined =>
   isAxiosError(error) ? error.response?.status : undefined;
+
+/** Every call carries the session's token from here on; null stops that. */
+export const carrySession = (token: string | null): void => {
+  serverClient.defaults.headers.common.Authorization =
+    token === null ? undefined : signedWith(token).headers.Authorization;
+};

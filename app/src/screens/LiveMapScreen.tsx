@@ -12,6 +12,7 @@ import { Strip } from '@components/common/Strip';
 import { BandKey } from '@components/map/controls/BandKey';
 import { CoverageNotice } from '@components/map/controls/CoverageNotice';
 import { FloatingButton } from '@components/map/controls/FloatingButton';
+import { PickHomeNotice } from '@components/map/controls/PickHomeNotice';
 import { RadarNotice } from '@components/map/controls/RadarNotice';
 import { RadarToggle } from '@components/map/controls/RadarToggle';
 import { ReplayToggle } from '@components/map/controls/ReplayToggle';
@@ -40,8 +41,9 @@ type OpenSheet =
 
 export const LiveMapScreen = ({
   navigation,
+  route,
 }: ScreenProps<'Map'>): ReactElement => {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation(['map', 'account']);
   const dispatch = useWindDispatch();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const { camera, firstBox, returnToRider, keepView } = useRiderCamera();
@@ -54,6 +56,11 @@ export const LiveMapScreen = ({
   useEffect(() => (isUp ? preloadSeries() : undefined), [isUp]);
 
   const closeSheet = (): void => setSheet(null);
+  const picksHome = route.params?.pick === 'home';
+  const stopPicking = (): void => {
+    closeSheet();
+    navigation.setParams({ pick: undefined });
+  };
   const openStation = (stationId: string): void => {
     closeSheet();
     navigation.navigate('Station', { stationId });
@@ -94,6 +101,7 @@ export const LiveMapScreen = ({
         style={[styles.overlay, { top, right, bottom, left }]}>
         <View pointerEvents="box-none" style={styles.notices}>
           <TrackedPill onOpen={openStation} onLocate={locate} />
+          {picksHome && <PickHomeNotice onCancel={stopPicking} />}
           <OfflineStrip />
           {feedsDown && <Strip glyph="alert-outline" text={t('feedsDown')} />}
           {viewport && (
@@ -109,6 +117,11 @@ export const LiveMapScreen = ({
         </View>
         <BandKey onSources={() => setSheet({ kind: 'sources' })} />
         <View pointerEvents="box-none" style={styles.buttons}>
+          <FloatingButton
+            glyph="account-outline"
+            label={t('account:profile')}
+            onPress={() => navigation.navigate('Profile')}
+          />
           {viewport && <RadarToggle viewport={viewport} />}
           {viewport && <ReplayToggle viewport={viewport} />}
           <FloatingButton
@@ -132,6 +145,7 @@ export const LiveMapScreen = ({
         <StationSheet
           stationId={sheet.stationId}
           onDetails={openStation}
+          onPicked={picksHome ? stopPicking : undefined}
           onClose={closeSheet}
         />
       )}

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAP_MARGIN } from '@assets/theme';
+import { PinButton } from '@components/account/PinButton';
 import { ActionButton } from '@components/common/ActionButton';
+import { ButtonRow } from '@components/common/ButtonRow';
 import { Card } from '@components/common/Card';
 import { Heading } from '@components/common/Heading';
 import { ScreenFrame } from '@components/common/ScreenFrame';
@@ -93,11 +95,14 @@ export const StationDetailScreen = ({
           <HistoryCard history={history} live={wind.live} onRetry={retry} />
         </View>
       </View>
-      <ActionButton
-        kind="outlined"
-        title={t('replayHere')}
-        onPress={() => navigation.navigate('Replay', { stationId })}
-      />
+      <ButtonRow>
+        <PinButton stationId={stationId} />
+        <ActionButton
+          kind="outlined"
+          title={t('replayHere')}
+          onPress={() => navigation.navigate('Replay', { stationId })}
+        />
+      </ButtonRow>
       {!isWide && about}
     </ScreenFrame>
   );

@@ -15,6 +15,8 @@ import { preferencesReducer } from './preferences/slice';
 import { radarReducer } from './radar/slice';
 import { replayReducer } from './replay/slice';
 import { riderReducer } from './rider/slice';
+import { restoreSession } from './session/restoreSession';
+import { sessionReducer } from './session/slice';
 import { stationsReducer } from './stations/slice';
 import { rememberClosest } from './tracking/rememberClosest';
 import { trackingReducer } from './tracking/slice';
@@ -27,6 +29,7 @@ const reducer = combineReducers({
   radar: radarReducer,
   replay: replayReducer,
   rider: riderReducer,
+  session: sessionReducer,
   stations: stationsReducer,
   tracking: trackingReducer,
 });
@@ -53,7 +56,10 @@ export const createStore = (): Stores => {
     middleware: (defaults) =>
       defaults({ serializableCheck: false, immutableCheck: false }),
   });
-  // Half-read saved state would name the wrong closest station.
-  const persistor = persistStore(store, null, () => rememberClosest(store));
+  // Half-read saved state would name the wrong closest station, and no user.
+  const persistor = persistStore(store, null, () => {
+    rememberClosest(store);
+    void store.dispatch(restoreSession());
+  });
   return { store, persistor };
 };

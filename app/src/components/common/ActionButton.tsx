@@ -8,8 +8,8 @@ import { Words } from './Words';
 
 interface Props extends TappableProps {
   title: string;
-  /** A screen has one main action; the others are outlined. */
-  kind?: 'main' | 'outlined';
+  /** A screen has one main action; the others are outlined, in red when they destroy something. */
+  kind?: 'main' | 'outlined' | 'grave';
 }
 
 export const ActionButton = ({
@@ -19,7 +19,7 @@ export const ActionButton = ({
   ...tappable
 }: Props): ReactElement => {
   const palette = usePalette();
-  const borderColor = palette.action;
+  const borderColor = kind === 'grave' ? palette.danger : palette.action;
   const [backgroundColor, ink] =
     kind === 'main'
       ? [palette.action, palette.onAction]

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   type ComponentRef,
   type ReactElement,
@@ -32,6 +33,12 @@ export const SlideUpSheet = ({
   const { bottom } = useSafeAreaInsets();
   const sheet = useRef<ComponentRef<typeof RawSheet>>(null);
   useEffect(() => sheet.current?.open(), []);
+  // A sheet lies over every screen, so it would hide one that opens behind it.
+  const navigation = useNavigation();
+  useEffect(
+    () => navigation.addListener('blur', onClose),
+    [navigation, onClose]
+  );
 
   return (
     <RawSheet

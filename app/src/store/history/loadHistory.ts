@@ -1,19 +1,10 @@
-import { fetchHistory, fetchOneStation, isNotFound } from '@network/wind';
+import { fetchHistory, isNotFound } from '@network/wind';
 
 import { selectNow } from '../connection/selectors';
 import type { WindThunk } from '../index';
-import { selectStationsById } from '../stations/selectors';
-import { stationLookedUp } from '../stations/slice';
+import { lookUpStation } from '../stations/lookUpStation';
 import { readingsArrived } from '../windEvents';
 import { historyAnswered, historyFailed, historyWanted } from './slice';
-
-/** Fetches a station that is not on the map, such as a silent one that is linked to or pinned. */
-const lookUpStation =
-  (stationId: string): WindThunk<Promise<void>> =>
-  async (dispatch, getState) => {
-    if (selectStationsById(getState())[stationId]) return;
-    dispatch(stationLookedUp(await fetchOneStation(stationId)));
-  };
 
 export const loadHistory =
   (stationId: string): WindThunk<Promise<void>> =>

@@ -17,7 +17,7 @@ import {
 } from '../stations/selectors';
 
 export const selectHomeStationId = (state: WindState): string | null =>
-  state.tracking.homeStationId;
+  state.account.profile.homeStationId;
 
 /** Nearest first. Distances are worked out again only when the rider or a station moves. */
 export const selectNearby = createSelector(
@@ -31,7 +31,8 @@ export const selectTracked = createSelector(
     selectNearby,
     selectStationsById,
     selectLatestById,
-    (state: WindState) => state.tracking,
+    selectHomeStationId,
+    (state: WindState) => state.tracking.lastClosestId,
     selectNow,
     selectOffline,
   ],
@@ -39,7 +40,8 @@ export const selectTracked = createSelector(
     nearby,
     byId,
     latest,
-    { homeStationId, lastClosestId },
+    homeStationId,
+    lastClosestId,
     now,
     offline
   ): Tracked | null =>

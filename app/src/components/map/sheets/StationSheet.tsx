@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePalette } from '@assets/theme';
+import { PinButton } from '@components/account/PinButton';
 import { ActionButton } from '@components/common/ActionButton';
+import { ButtonRow } from '@components/common/ButtonRow';
 import { SlideUpSheet } from '@components/common/SlideUpSheet';
 import { Words } from '@components/common/Words';
 import { StationFacts } from '@components/wind/StationFacts';
@@ -15,12 +17,15 @@ import { sourceText } from '@utils/windText';
 interface Props {
   stationId: string;
   onDetails: (stationId: string) => void;
+  /** Set while the rider is picking a home spot. */
+  onPicked?: () => void;
   onClose: () => void;
 }
 
 export const StationSheet = ({
   stationId,
   onDetails,
+  onPicked,
   onClose,
 }: Props): ReactElement | null => {
   const { t } = useTranslation('map');
@@ -34,7 +39,14 @@ export const StationSheet = ({
       {loaded && <TrendLine trend={trend} current={current} size={16} />}
       <StationFacts station={wind.station} />
       <Words color={quiet}>{sourceText(wind.station)}</Words>
-      <ActionButton title={t('details')} onPress={() => onDetails(stationId)} />
+      <ButtonRow>
+        {onPicked && <PinButton stationId={stationId} onChosen={onPicked} />}
+        <ActionButton
+          kind={onPicked ? 'outlined' : 'main'}
+          title={t('details')}
+          onPress={() => onDetails(stationId)}
+        />
+      </ButtonRow>
     </SlideUpSheet>
   );
 };

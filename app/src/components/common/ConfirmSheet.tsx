@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from './ActionButton';
+import { SlideUpSheet } from './SlideUpSheet';
+import { Words } from './Words';
+
+interface Props {
+  question: string;
+  consequence: string;
+  action: string;
+  busy?: boolean;
+  onConfirm: () => void;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** Asks before something that cannot be undone. */
+export const ConfirmSheet = ({
+  question,
+  consequence,
+  action,
+  busy,
+  onConfirm,
+  onClose,
+  children,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  return (
+    <SlideUpSheet title={question} onClose={onClose}>
+      <Words size={16}>{consequence}</Words>
+      {children}
+      <ActionButton
+        kind="grave"
+        title={action}
+        disabled={busy}
+        onPress={onConfirm}
+      />
+      <ActionButton kind="outlined" title={t('cancel')} onPress={onClose} />
+    </SlideUpSheet>
+  );
+};

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+import { keepSecret, readSecret } from '@device/secrets';
+
+const SERVICE = 'session';
+
+/** The user is named, so that one account's saved edits can never be sent with another's token. */
+const keptSchema = z.object({ token: z.string(), userId: z.string() });
+type KeptSession = z.infer<typeof keptSchema>;
+
+/** A keychain that cannot be read holds no session. */
+export const readKeptSession = (): Promise<KeptSession | null> =>
+  readSecret(SERVICE)
+    .then((text) => keptSchema.parse(JSON.parse(text ?? '')))
+    .catch(() => null);
+
+export const keepSession = (session: KeptSession): Promise<void> =>
+  keepSecret(SERVICE, JSON.stringify(session));
+
+/** Leaves a newer session alone, which another browser tab may have begun. */
+export const dropKeptSession = async (token: string): Promise<void> => {
+  if ((await readKeptSession())?.token === token)
+    await keepSecret(SERVICE, null);
+};
