@@ -67,6 +67,16 @@ const checkDemoWind = async (url) => {
   assert.fail('Not every feed of the demo put stations on the map.');
 };
 
+/** Each picture is decoded by a worker thread, which is a file of its own in the package. */
+const checkDemoRadar = async (url) => {
+  for (const area of ['meteofrance', 'dmi', 'arso']) {
+    const { areas } = await (await fetch(`${url}/radar?area=${area}`)).json();
+    assert.equal(areas.length, 1, `The demo has no radar from ${area}.`);
+  }
+  const { status, headers } = await fetch(`${url}/radar/3/4/2.png`);
+  assert.deepEqual([status, headers.get('content-type')], [200, 'image/png']);
+};
+
 const source = process.argv.includes('--git')
   ? `git+${pathToFileURL(root)}`
   : packedFile();
@@ -85,7 +95,10 @@ const deadFeeds = ['METEOFRANCE', 'DMI', 'ARSO', 'DHMZ', 'OPENWINDMAP'].map(
   (feed) => [`${feed}_URL`, 'http://127.0.0.1:1']
 );
 await whileServing([], Object.fromEntries(deadFeeds), checkWebApp);
-await whileServing(['--demo'], {}, checkDemoWind);
+await whileServing(['--demo'], {}, async (url) => {
+  await checkDemoWind(url);
+  await checkDemoRadar(url);
+});
 console.log(
   `The package works, with ${installed.length} folders in node_modules.`
 );

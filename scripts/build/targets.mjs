@@ -3,10 +3,13 @@ import { dirname } from 'node:path';
 
 import { npm, readJson, root } from './checkout.mjs';
 
-/** Each becomes dist/server/NAME.js. A worker thread needs an entry of its own. */
-const SERVER_ENTRIES = {
-  run: 'server/src/run.ts',
-};
+/** Each entry becomes dist/server/NAME.js. A worker thread needs one of its own. */
+const WORKER_ENTRIES = { radarWorker: 'server/src/radar/decoding/worker.ts' };
+const SERVER_ENTRIES = { run: 'server/src/run.ts', ...WORKER_ENTRIES };
+const DEMO_ENTRIES = { demo: 'standin/src/demo.ts', ...WORKER_ENTRIES };
+
+const productsOf = (entries) =>
+  Object.keys(entries).map((name) => `dist/server/${name}.js`);
 
 const bundle = async (entryPoints) => {
   const { build } = await import('esbuild');
@@ -39,15 +42,13 @@ const SHARED = [
 export const TARGETS = {
   server: {
     sources: [...SHARED, 'server/src'],
-    products: Object.keys(SERVER_ENTRIES).map(
-      (name) => `dist/server/${name}.js`
-    ),
+    products: productsOf(SERVER_ENTRIES),
     build: () => bundle(SERVER_ENTRIES),
   },
   demo: {
     sources: [...SHARED, 'server/src', 'standin'],
-    products: ['dist/server/demo.js'],
-    build: () => bundle({ demo: 'standin/src/demo.ts' }),
+    products: productsOf(DEMO_ENTRIES),
+    build: () => bundle(DEMO_ENTRIES),
   },
   web: {
     sources: [...SHARED, 'app'],

@@ -32,6 +32,7 @@ export interface UpstreamOptions {
   timeoutMs?: number;
   /** Counted after decompression. */
   maxBytes?: number;
+  maxRedirects?: number;
 }
 
 const describeFailure = (error: unknown, maxBytes: number): UpstreamError => {
@@ -58,6 +59,7 @@ export const connectUpstream = (
     signal,
     timeoutMs = 30 * SECOND,
     maxBytes = 32 * MEGABYTE,
+    maxRedirects = 3,
   }: UpstreamOptions = {}
 ): Upstream => {
   const http = axios.create({
@@ -81,7 +83,7 @@ export const connectUpstream = (
       const { data } = await http.get<Buffer>(request.path, {
         params: request.query,
         headers: { ...request.headers, ...request.credentials },
-        maxRedirects: request.credentials ? 0 : 3,
+        maxRedirects: request.credentials ? 0 : maxRedirects,
         signal: ending.signal,
       });
       return data;

@@ -2,6 +2,7 @@ import {
   FEED_IDS,
   type FeedId,
   feedOf,
+  RADAR_IDS,
   timeOf,
   WIND_SOURCES,
 } from '@livewind/core';
@@ -38,7 +39,7 @@ export const SourcesSheet = ({
 }: {
   onClose: () => void;
 }): ReactElement => {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation(['map', 'radar']);
   const { quiet } = usePalette();
   const newest = useWindSelector(selectNewestByFeed);
   const now = useWindSelector(selectNow);
@@ -59,6 +60,18 @@ export const SourcesSheet = ({
         );
       })}
       <Words color={quiet}>{t('sources.changes')}</Words>
+      <View>
+        <Heading size={16}>{t('radar:title')}</Heading>
+        {RADAR_IDS.map((id) => (
+          <SourceCredit key={id} source={WIND_SOURCES[id]} />
+        ))}
+        <Words color={quiet}>{t('radar:sources.reach')}</Words>
+      </View>
+      <View>
+        <Heading size={16}>{t('radar:sources.forecast')}</Heading>
+        <SourceCredit source={WIND_SOURCES.dmi} />
+        <Words color={quiet}>{t('radar:sources.model')}</Words>
+      </View>
       {BASEMAP_CREDITS.length > 0 && (
         <View>
           <Heading size={16}>{t('sources.shorelines')}</Heading>

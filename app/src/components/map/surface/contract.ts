@@ -33,3 +33,10 @@ export interface MapPinProps extends Position {
   onPress?: () => void;
   children: ReactNode;
 }
+
+export interface TileOverlayProps {
+  /** With `{z}`, `{x}` and `{y}`. */
+  template: string;
+  /** Never called on a phone, where react-native-maps reports no tile errors. */
+  onError: () => void;
+}

@@ -1,0 +1,8 @@
+import type { RadarPicture } from '../picture';
+import { readArsoPng } from './arsoPng';
+import { readOdim } from './odim';
+import { pictureOf } from './placedGrid';
+import type { RadarFile } from './radarFile';
+
+export const decode = async (file: RadarFile): Promise<RadarPicture> =>
+  pictureOf(file.format === 'odim' ? await readOdim(file) : readArsoPng(file));
