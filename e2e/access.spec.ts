@@ -1,24 +1,16 @@
-import { expect, type Page } from '@playwright/test';
-import axe from 'axe-core';
+import { expect } from '@playwright/test';
 
 import { BEACH_MAST } from '../server/__tests__/support/wind';
+import { expectAccessible } from './support/access';
+import {
+  addGear,
+  buttonOf,
+  gearRowsOf,
+  openGear,
+  signInOnProfile,
+} from './support/account';
 import { windyCoast } from './support/coast';
 import { markerOf, pillOf, test } from './support/riderTest';
-
-const seriousFindings = async (page: Page) => {
-  // Evaluated, since the page's content policy forbids a script tag.
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate<axe.AxeResults>('axe.run()');
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary }))
-    );
-};
-
-/** Tries again, since a fade that is under way lowers the contrast. */
-const expectAccessible = (page: Page) =>
-  expect.poll(() => seriousFindings(page), { timeout: 30_000 }).toEqual([]);
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`Map and Detail have no serious axe finding and no console error, ${colorScheme}`, async ({
@@ -42,5 +34,27 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await expectAccessible(page);
 
     expect(errors).toEqual([]);
+  });
+
+  test(`Profile, Gear and its form have no serious axe finding, ${colorScheme}`, async ({
+    page,
+  }) => {
+    await page.emulateMedia({ colorScheme });
+    await page.goto('/profile');
+    await signInOnProfile(page);
+    await expectAccessible(page);
+
+    await openGear(page);
+    await addGear(page, { size: 9, label: 'Storm kite' });
+    await expectAccessible(page);
+
+    await gearRowsOf(page).tap();
+    await page.getByLabel('Size', { exact: true }).fill('0');
+    await buttonOf(page, 'Save').tap();
+    await expectAccessible(page);
+
+    await page.getByLabel('Type: Kite').press('Enter');
+    await expect(page.getByLabel('Board')).toBeVisible();
+    await expectAccessible(page);
   });
 }

@@ -57,3 +57,7 @@ export const dragMapTo = ([west, south, east, north]: Box) =>
     0,
     true
   );
+
+export const UrlTile = (props: ViewProps) => (
+  <View testID="tile-overlay" {...props} />
+);

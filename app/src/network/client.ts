@@ -2,13 +2,11 @@ import { SECOND } from '@livewind/core';
 import axios, { isAxiosError } from 'axios';
 import { z } from 'zod';
 
-import { SERVER_URL } from '@config/server';
-
 // The web's content policy forbids the code that zod would generate.
 z.config({ jitless: true });
 
+/** The phone's launch gives it the server's address; the watch takes that from the phone. */
 export const serverClient = axios.create({
-  baseURL: SERVER_URL,
   timeout: 10 * SECOND,
 });
 

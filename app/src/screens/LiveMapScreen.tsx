@@ -11,11 +11,9 @@ import { OfflineStrip } from '@components/common/OfflineStrip';
 import { Strip } from '@components/common/Strip';
 import { BandKey } from '@components/map/controls/BandKey';
 import { CoverageNotice } from '@components/map/controls/CoverageNotice';
-import { FloatingButton } from '@components/map/controls/FloatingButton';
+import { MapButtons } from '@components/map/controls/MapButtons';
 import { PickHomeNotice } from '@components/map/controls/PickHomeNotice';
 import { RadarNotice } from '@components/map/controls/RadarNotice';
-import { RadarToggle } from '@components/map/controls/RadarToggle';
-import { ReplayToggle } from '@components/map/controls/ReplayToggle';
 import { TrackedPill } from '@components/map/controls/TrackedPill';
 import { LiveMarkers } from '@components/map/layers/LiveMarkers';
 import { RadarLayer } from '@components/map/layers/RadarLayer';
@@ -43,7 +41,7 @@ export const LiveMapScreen = ({
   navigation,
   route,
 }: ScreenProps<'Map'>): ReactElement => {
-  const { t } = useTranslation(['map', 'account']);
+  const { t } = useTranslation('map');
   const dispatch = useWindDispatch();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const { camera, firstBox, returnToRider, keepView } = useRiderCamera();
@@ -110,36 +108,18 @@ export const LiveMapScreen = ({
               onShowCoverage={() => show(COVERAGE_VIEW)}
             />
           )}
-          {viewport && <RadarNotice viewport={viewport} />}
+          <RadarNotice />
           <View pointerEvents="none" style={styles.tag}>
             <DemoTag />
           </View>
         </View>
         <BandKey onSources={() => setSheet({ kind: 'sources' })} />
-        <View pointerEvents="box-none" style={styles.buttons}>
-          <FloatingButton
-            glyph="account-outline"
-            label={t('account:profile')}
-            onPress={() => navigation.navigate('Profile')}
-          />
-          {viewport && <RadarToggle viewport={viewport} />}
-          {viewport && <ReplayToggle viewport={viewport} />}
-          <FloatingButton
-            glyph="plus"
-            label={t('zoomIn')}
-            onPress={() => zoomBy(1)}
-          />
-          <FloatingButton
-            glyph="minus"
-            label={t('zoomOut')}
-            onPress={() => zoomBy(-1)}
-          />
-          <FloatingButton
-            glyph="crosshairs-gps"
-            label={t('locate')}
-            onPress={locate}
-          />
-        </View>
+        <MapButtons
+          viewport={viewport}
+          onProfile={() => navigation.navigate('Profile')}
+          onZoom={zoomBy}
+          onLocate={locate}
+        />
       </View>
       {sheet?.kind === 'station' && (
         <StationSheet
@@ -166,10 +146,4 @@ const styles = StyleSheet.create({
   },
   notices: { maxWidth: 440, gap: 6 },
   tag: { alignItems: 'flex-start' },
-  buttons: {
-    position: 'absolute',
-    right: 0,
-    bottom: TARGET + 2 * MAP_MARGIN,
-    gap: 8,
-  },
 });

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { MAP_MARGIN, TARGET } from '@assets/theme';
+
+import type { Viewport } from '../viewport';
+import { FloatingButton } from './FloatingButton';
+import { RadarToggle } from './RadarToggle';
+import { ReplayToggle } from './ReplayToggle';
+
+/** In a lower window, a column of six would reach the pill and its notices. */
+const COLUMN_HEIGHT = 620;
+
+interface Props {
+  viewport: Viewport | null;
+  onProfile: () => void;
+  onZoom: (levels: number) => void;
+  onLocate: () => void;
+}
+
+export const MapButtons = ({
+  viewport,
+  onProfile,
+  onZoom,
+  onLocate,
+}: Props): ReactElement => {
+  const { t } = useTranslation(['map', 'account']);
+  const isLow = useWindowDimensions().height < COLUMN_HEIGHT;
+  // The radar's toggle comes and goes, so it stands where that moves no other button.
+  return (
+    <View
+      pointerEvents="box-none"
+      style={[styles.buttons, isLow && styles.row]}>
+      {viewport && <RadarToggle viewport={viewport} />}
+      {viewport && <ReplayToggle viewport={viewport} />}
+      <FloatingButton
+        glyph="account-outline"
+        label={t('account:profile')}
+        onPress={onProfile}
+      />
+      <FloatingButton
+        glyph="plus"
+        label={t('zoomIn')}
+        onPress={() => onZoom(1)}
+      />
+      <FloatingButton
+        glyph="minus"
+        label={t('zoomOut')}
+        onPress={() => onZoom(-1)}
+      />
+      <FloatingButton
+        glyph="crosshairs-gps"
+        label={t('locate')}
+        onPress={onLocate}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  buttons: {
+    position: 'absolute',
+    right: 0,
+    bottom: TARGET + 2 * MAP_MARGIN,
+    gap: 8,
+  },
+  row: { flexDirection: 'row', gap: 6 },
+});
