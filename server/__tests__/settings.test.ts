@@ -1,9 +1,12 @@
+import { generateKeyPairSync } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { parse } from 'dotenv';
 import { expect, it } from 'vitest';
 
+import { AppleGrantDesk } from '../../standin/src/signIn/appleGrantDesk';
 import { readSettings } from '../src/settings';
+import { LOOPBACK_SETTINGS } from './support/loopbackSettings';
 
 it('has safe defaults', () => {
   expect(readSettings({})).toMatchObject({
@@ -13,6 +16,8 @@ it('has safe defaults', () => {
     SHORE_KM: 5,
     RATE_LIMIT_PER_MINUTE: 1200,
     TRUST_PROXY: [],
+    APPLE_CLIENT_IDS: [],
+    GOOGLE_CLIENT_IDS: [],
     DMI_URL: 'https://opendataapi.dmi.dk',
   });
 });
@@ -51,6 +56,9 @@ it.each([
   ['DMI_URL', 'not an address'],
   ['ARSO_URL', 'http://localhost/uploads'],
   ['DHMZ_URL', 'http://wind:secret@localhost'],
+  ['GOOGLE_CLIENT_IDS', '["secret"]'],
+  ['APPLE_JWKS_URL', 'localhost/keys'],
+  ['APPLE_PRIVATE_KEY', './secret.p8'],
   ['RATE_LIMIT_PER_MINUTE', '1,200'],
   ['TRUST_PROXY', 'true'],
   ['TRUST_PROXY', '0.0.0.0/0'],
@@ -58,6 +66,41 @@ it.each([
   const read = () => readSettings({ [name]: value });
   expect(read).toThrow(new RegExp(`^The setting ${name} must [^\\n]+\\.$`));
   expect(read).not.toThrow(/secret/);
+});
+
+it("takes Apple's key however its line breaks are written", () => {
+  const { env } = new AppleGrantDesk();
+  for (const lineBreak of ['\n', '\r\n', '\\n']) {
+    const APPLE_PRIVATE_KEY = env.APPLE_PRIVATE_KEY.replaceAll('\n', lineBreak);
+    const key = readSettings({ ...env, APPLE_PRIVATE_KEY }).APPLE_PRIVATE_KEY;
+    expect(key.export({ type: 'pkcs8', format: 'pem' })).toBe(
+      env.APPLE_PRIVATE_KEY
+    );
+  }
+});
+
+it("refuses a part of Apple's key, or a key of another kind", () => {
+  const { env } = new AppleGrantDesk();
+  for (const name of Object.keys(env))
+    expect(() => readSettings({ ...env, [name]: '' })).toThrow(
+      `The setting ${name} must be set too`
+    );
+  const APPLE_PRIVATE_KEY = String(
+    generateKeyPairSync('ed25519').privateKey.export({
+      type: 'pkcs8',
+      format: 'pem',
+    })
+  );
+  expect(() => readSettings({ ...env, APPLE_PRIVATE_KEY })).toThrow('.p8');
+});
+
+it('has no outside address that tests leave at its default', () => {
+  const addresses = Object.values(readSettings(LOOPBACK_SETTINGS)).filter(
+    (value) => String(value).includes('://')
+  );
+  expect(
+    new Set(addresses.map((address) => new URL(address).hostname))
+  ).toEqual(new Set(['127.0.0.1']));
 });
 
 it('accepts every line of .env.example', () => {

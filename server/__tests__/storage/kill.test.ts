@@ -1,12 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { HOUR } from '@livewind/core';
+import { GEAR_LIMIT, HOUR, outranks, toIso } from '@livewind/core';
 import fc from 'fast-check';
 import { expect, it, onTestFinished } from 'vitest';
 
+import { loadGear } from '../../src/storage/gearStore';
 import { loadHistory } from '../../src/storage/windStore';
+import { callerOf, newKite, signIn } from '../support/riders';
 import { bundleDrivenServer, ServerProcess } from '../support/serverProcess';
 import { newDatabase, type TestDatabase } from '../support/testDatabase';
+import { providers } from '../support/testProviders';
 import { LEUCATE, measured } from '../support/wind';
 
 const KILLS = 50;
@@ -42,7 +45,51 @@ const windWriter = async (): Promise<Writer> => {
   };
 };
 
-const WRITERS = [windWriter];
+const gearWriter = async (): Promise<Writer> => {
+  const kites = Array.from({ length: GEAR_LIMIT }, () => newKite());
+  const answered = new Map();
+  const lost = [];
+  let rider, lastServer;
+  let writes = 0;
+  // Later writes replace earlier ones, so the list is also checked after each restart.
+  const noteLosses = (items) => {
+    for (const version of answered.values()) {
+      const held = items.find(({ id }) => id === version.id);
+      if (!held || outranks(version, held)) lost.push(version);
+    }
+  };
+  return {
+    env: providers.env,
+    write: async (server) => {
+      rider ??= await signIn(server.url, providers);
+      const call = callerOf(server.url, rider.token);
+      if (server !== lastServer)
+        noteLosses((await call('GET', '/me/gear')).body.items);
+      lastServer = server;
+      writes += 1;
+      const version = {
+        ...kites[writes % GEAR_LIMIT],
+        updatedAt: toIso(writes),
+        deleted: writes % 4 === 0,
+      };
+      const { status } = await (version.deleted
+        ? call(
+            'DELETE',
+            `/me/gear?id=${version.id}&updatedAt=${version.updatedAt}`
+          )
+        : call('PUT', '/me/gear', version));
+      expect(status).toBe(200);
+      answered.set(version.id, version);
+    },
+    check: async (database) => {
+      noteLosses(await loadGear(await database.open(), rider.user.id));
+      expect(answered.size).toBe(GEAR_LIMIT);
+      expect(lost).toEqual([]);
+    },
+  };
+};
+
+const WRITERS = [windWriter, gearWriter];
 
 it(`loses no answered write in ${KILLS} kills`, async () => {
   const database = await newDatabase();

@@ -43,7 +43,7 @@ export class PackedAnswer {
       request.headers;
     reply.headers({
       etag: this.etag,
-      'cache-control': 'no-cache',
+      'cache-control': reply.getHeader('cache-control') ?? 'no-cache',
       vary: 'accept-encoding',
     });
     if (known?.includes(this.etag.slice('W/'.length)))

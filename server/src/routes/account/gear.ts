@@ -12,6 +12,7 @@ import {
 import { z } from 'zod';
 
 import { Refusal } from '../../http/errors';
+import { PackedAnswer } from '../../http/packedAnswer';
 import type { Api, ServerParts } from '../../parts';
 import { loadGear, saveGearChange } from '../../storage/gearStore';
 import {
@@ -60,7 +61,11 @@ export const gearRoutes = (api: Api, { db }: ServerParts): void => {
         response: ANSWERS,
       },
     },
-    (request) => listOf(riderOf(request).id)
+    // Every device asks each minute, and the tombstones can make it long.
+    async (request, reply) => {
+      const json = JSON.stringify(await listOf(riderOf(request).id));
+      return new PackedAnswer(Buffer.from(json), 'quick').send(request, reply);
+    }
   );
 
   api.put(
