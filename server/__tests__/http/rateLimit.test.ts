@@ -23,6 +23,20 @@ it('counts every path of an address together, except /health', async () => {
   expect((await ask('/health')).status).toBe(200);
 });
 
+it('counts radar tiles apart', async () => {
+  const { ask } = await startServer({ RATE_LIMIT_PER_MINUTE: '1' });
+  expect((await ask('/radar/6/32/23.png')).status).not.toBe(429);
+  expect((await ask('/radar/6/32/24.png')).status).toBe(429);
+  expect((await ask('/stations')).status).toBe(200);
+});
+
+it('counts an IPv6 network as one address', async () => {
+  const addresses = ['2001:db8::1', '2001:db8::2', '2001:db8:1::1'];
+  expect(await statusesFor({ TRUST_PROXY: '127.0.0.1' }, addresses)).toEqual([
+    200, 429, 200,
+  ]);
+});
+
 it('believes a forwarded address only from a named proxy', async () => {
   const addresses = ['192.0.2.1', '192.0.2.2', '192.0.2.3, 192.0.2.1'];
   expect(await statusesFor({}, addresses)).toEqual([200, 429, 429]);

@@ -1,10 +1,12 @@
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { MINUTE, SECOND } from '@livewind/core';
 
 import type { Api } from '../parts';
 import { Refusal } from './errors';
 
 const MOST_COUNTED_ADDRESSES = 50_000;
+/** Counted apart, so that panning over the rain never costs an address its wind. */
+const TILE_ROUTE = '/radar/:z/:x/:y.png';
 
 export const limitRate = async (api: Api, perMinute: number): Promise<void> => {
   if (perMinute === 0) return;
@@ -14,6 +16,8 @@ export const limitRate = async (api: Api, perMinute: number): Promise<void> => {
     timeWindow: MINUTE,
     cache: MOST_COUNTED_ADDRESSES,
     allowList: (request) => request.routeOptions.url === '/health',
+    keyGenerator: ({ ip, routeOptions }) =>
+      normalizeIP(ip) + (routeOptions.url === TILE_ROUTE ? ' tiles' : ''),
     errorResponseBuilder: (_, { ttl }) =>
       new Refusal(
         429,
