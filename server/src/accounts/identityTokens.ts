@@ -14,14 +14,12 @@ import { causeOf, type Log } from '../log';
 import type { Identity } from '../storage/userStore';
 import type { ProviderSetup } from './providers';
 
-export interface ProvenIdentity extends Identity {
+interface ProvenIdentity extends Identity {
   /** The operator's client id that the token was made for. */
   clientId: string;
 }
 
-export type IdentityCheck = (
-  request: SessionRequest
-) => Promise<ProvenIdentity>;
+type IdentityCheck = (request: SessionRequest) => Promise<ProvenIdentity>;
 
 const claimsSchema = z.object({
   // OpenID Connect's bounds for a subject.

@@ -26,7 +26,7 @@ export interface TokenClaims extends Record<string, unknown> {
   nonce?: string;
 }
 
-export interface TokenIssuer {
+interface TokenIssuer {
   publicKeys: JSONWebKeySet;
   sign: (claims?: TokenClaims) => Promise<string>;
 }

@@ -37,11 +37,14 @@ it('lets the latest change win, and the delete on a tie', async () => {
   expect(await gear()).toMatchObject([{ size: 7.5, deleted: false }]);
 });
 
-it('compresses the list that devices poll', async () => {
-  const { put, call } = await newRider();
+it('compresses a long list', async () => {
+  const { put, remove, call } = await newRider();
+  for (let count = 0; count < 15; count += 1)
+    await remove({ id: randomUUID() });
   const { body } = await put(newKite());
   const polled = await call('GET', '/me/gear');
   expect(polled.headers.get('content-encoding')).toBe('gzip');
+  expect(polled.headers.get('cache-control')).toBe('no-store');
   expect(polled.body).toEqual(body);
 });
 

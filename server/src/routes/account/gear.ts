@@ -31,6 +31,9 @@ const stampSchema = z
   .check(z.iso.datetime({ offset: true, error: STAMP_RULE }))
   .refine((stamp) => Date.parse(stamp) >= 0, STAMP_RULE);
 
+/** Every device polls the list, so one that tombstones have made long is worth compressing. */
+const LONGEST_PLAIN_LIST = GEAR_LIMIT;
+
 const ANSWERS = { 200: gearAnswerSchema, ...SESSION_REFUSALS };
 
 export const gearRoutes = (api: Api, { db }: ServerParts): void => {
@@ -61,10 +64,11 @@ export const gearRoutes = (api: Api, { db }: ServerParts): void => {
         response: ANSWERS,
       },
     },
-    // Every device asks each minute, and the tombstones can make it long.
     async (request, reply) => {
-      const json = JSON.stringify(await listOf(riderOf(request).id));
-      return new PackedAnswer(Buffer.from(json), 'quick').send(request, reply);
+      const list = await listOf(riderOf(request).id);
+      if (list.items.length <= LONGEST_PLAIN_LIST) return reply.send(list);
+      const json = Buffer.from(JSON.stringify(list));
+      return new PackedAnswer(json, 'quick').send(request, reply);
     }
   );
 
