@@ -40,9 +40,9 @@ export const isRadarFresh = (takenAt: number, now: number): boolean =>
  * light and the dark map. Below the first step (10 dBZ) an echo is mostly clutter.
  */
 export const RAIN_STEPS = [
-  { fromMmPerHour: 0.15, colour: '#14B8B059' },
-  { fromMmPerHour: 1, colour: '#00A6A6A0' },
-  { fromMmPerHour: 4, colour: '#008F9CE0' },
+  { fromMmPerHour: 0.15, colour: '#00ABAF4D' },
+  { fromMmPerHour: 1, colour: '#00ABAF94' },
+  { fromMmPerHour: 4, colour: '#00A3ABF2' },
   { fromMmPerHour: 10, colour: '#FF8F29E6' },
   { fromMmPerHour: 30, colour: '#F01E96F0' },
 ] as const;

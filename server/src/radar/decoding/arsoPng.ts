@@ -42,23 +42,31 @@ const isInDomain = (lon: number, lat: number): boolean => {
   return x > -202.5 && x < 194.5 && y > -154.5 && y < 142.5;
 };
 
-const readPng = (file: Buffer): PNG => {
+const readPng = (file: Buffer): Promise<PNG> => {
   if (file.length < 33 || file.toString('latin1', 12, 16) !== 'IHDR')
     throw new Error('it is not a PNG');
   checkGridSize(file.readUInt32BE(16), file.readUInt32BE(20));
   // pngjs would unpack an interlaced one without a limit.
   if (file[28] !== 0) throw new Error('it is an interlaced PNG');
-  try {
-    return PNG.sync.read(file);
-  } catch {
-    throw new Error('it is damaged');
-  }
+  // Not PNG.sync.read: where pixels are missing it gives blank memory, a dry day.
+  return new Promise((resolve, reject) => {
+    new PNG()
+      .on('error', () => reject(new Error('it is damaged')))
+      .on('parsed', function (this: PNG) {
+        resolve(this);
+      })
+      .end(file);
+  });
 };
 
 /** Only the palette's exact colours are rain: the nearest colour would make a storm of the outline. */
-export const readArsoPng = ({ bytes, takenAt, box }: ArsoFile): PlacedGrid => {
+export const readArsoPng = async ({
+  bytes,
+  takenAt,
+  box,
+}: ArsoFile): Promise<PlacedGrid> => {
   checkBox(box);
-  const { width, height, data } = readPng(Buffer.from(bytes));
+  const { width, height, data } = await readPng(Buffer.from(bytes));
   const [west, south, east, north] = box;
   const [lonStep, latStep] = [(east - west) / width, (north - south) / height];
 

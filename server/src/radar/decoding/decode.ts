@@ -5,4 +5,6 @@ import { pictureOf } from './placedGrid';
 import type { RadarFile } from './radarFile';
 
 export const decode = async (file: RadarFile): Promise<RadarPicture> =>
-  pictureOf(file.format === 'odim' ? await readOdim(file) : readArsoPng(file));
+  pictureOf(
+    await (file.format === 'odim' ? readOdim(file) : readArsoPng(file))
+  );

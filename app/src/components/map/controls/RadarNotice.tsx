@@ -18,7 +18,6 @@ import {
 import { radarSwitchedOff } from '@store/radar/slice';
 import { clockText } from '@utils/clockText';
 
-import type { Viewport } from '../viewport';
 import { RainKey } from './RainKey';
 
 /** The map must stay in view under large text. */
@@ -67,9 +66,7 @@ const Unavailable = (): ReactElement => {
   );
 };
 
-export const RadarNotice = (_: {
-  viewport?: Viewport;
-}): ReactElement | null => {
+export const RadarNotice = (): ReactElement | null => {
   const { t } = useTranslation('radar');
   const isOn = useWindSelector(selectRadarOn);
   const isAvailable = useWindSelector(selectRadarAvailable);

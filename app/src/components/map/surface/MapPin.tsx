@@ -9,6 +9,8 @@ const BlinkingMarker = Animated.createAnimatedComponent(Marker);
 const CENTRE = { x: 0.5, y: 0.5 };
 /** Long enough for the new content to be laid out and drawn. */
 const DRAWING_MS = 500;
+/** A first, early drawing, for a look that would be gone by then. */
+const SKETCH_MS = 50;
 
 /**
  * Google Maps shows a bitmap of a marker's children, and following their changes is costly. So they are followed only
@@ -20,6 +22,7 @@ export const MapPin = ({
   layer,
   label,
   look,
+  fleeting,
   news,
   onPress,
   children,
@@ -36,6 +39,11 @@ export const MapPin = ({
       setDrawnLook(null);
     };
   }, [look]);
+  useEffect(() => {
+    if (!fleeting) return;
+    const timer = setTimeout(() => marker.current?.redraw(), SKETCH_MS);
+    return () => clearTimeout(timer);
+  }, [look, fleeting]);
 
   const opacity = useNewsBlink(news);
   const blink = useAnimatedProps(() => ({ opacity: opacity.get() }));

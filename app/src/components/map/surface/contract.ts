@@ -28,6 +28,8 @@ export interface MapPinProps extends Position {
   label: string;
   /** Changes whenever anything drawn changes. */
   look: string;
+  /** Its look lasts only a moment, as in a replay, so it is also drawn at once. */
+  fleeting?: boolean;
   /** The pin blinks once when this changes. */
   news?: string;
   onPress?: () => void;
