@@ -17,6 +17,7 @@ import { EventStream } from './eventStream';
 import { secrets } from './keychain';
 
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
+const netListeners = new Set<(state: NetInfoState) => void>();
 
 export const pass = (ms: number) =>
   act(() => jest.advanceTimersByTimeAsync(ms));
@@ -40,9 +41,9 @@ export const moveAppTo = (state: AppStateStatus) =>
 
 export const reportConnection = (isConnected: boolean) =>
   act(async () =>
-    jest
-      .mocked(NetInfo.addEventListener)
-      .mock.lastCall?.[0]({ isConnected } as NetInfoState)
+    [...netListeners].forEach((listener) =>
+      listener({ isConnected } as NetInfoState)
+    )
   );
 
 /** A phone at noon, with the app newly installed and location allowed. */
@@ -53,6 +54,10 @@ export const resetPhone = async () => {
   jest.mocked(AppState.addEventListener).mockImplementation((_, listener) => {
     appStateListeners.add(listener);
     return { remove: () => void appStateListeners.delete(listener) };
+  });
+  jest.mocked(NetInfo.addEventListener).mockImplementation((listener) => {
+    netListeners.add(listener);
+    return () => void netListeners.delete(listener);
   });
   placeRider(RIDER);
   secrets.clear();
