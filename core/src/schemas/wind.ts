@@ -54,6 +54,7 @@ export const stationAnswerSchema = reportingStationSchema.extend({
   staleAt: instantSchema.describe(
     'The last moment at which the reading is live'
   ),
+  demo: stationsAnswerSchema.shape.demo,
 });
 export type StationAnswer = z.infer<typeof stationAnswerSchema>;
 

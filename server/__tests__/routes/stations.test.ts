@@ -39,6 +39,10 @@ it('lists the active stations with their newest readings', async () => {
 it('says when the wind is made up', async () => {
   const server = await startServer({}, { demo: true });
   expect(await server.json('/stations')).toEqual({ stations: [], demo: true });
+  await server.take(reporting(LEUCATE));
+  expect(await server.json(`/stations/${LEUCATE.id}`)).toMatchObject({
+    demo: true,
+  });
 });
 
 it('keeps to the box', async () => {

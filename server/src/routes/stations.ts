@@ -77,6 +77,7 @@ export const stationRoutes: Routes = (api, { index, demo }) => {
       reply.header('cache-control', 'no-cache').send({
         ...reportOf(live, isActive(live.latest, Date.now())),
         staleAt: toIso(staleAtOf(live.latest)),
+        ...(demo && { demo }),
       });
     }
   );
