@@ -41,6 +41,6 @@ module.exports = {
   testTimeout: 180_000,
   projects: [
     on('ios', ['']),
-    on('android', ['screens/', 'components/map/', 'config/']),
+    on('android', ['screens/', 'components/map/', 'config/', 'watchLink/']),
   ],
 };

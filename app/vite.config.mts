@@ -57,6 +57,9 @@ export default defineConfig(({ mode }) => ({
     assetsInlineLimit: 0,
     reportCompressedSize: false,
     rolldownOptions: {
+      input: ['index', 'watch'].map((page) =>
+        path.join(import.meta.dirname, `web/${page}.html`)
+      ),
       moduleTypes: { '.js': 'jsx' },
     },
   },

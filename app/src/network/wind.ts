@@ -38,15 +38,37 @@ export interface ClockCheck {
 const stationPath = (stationId: string): string =>
   `/stations/${encodeURIComponent(stationId)}`;
 
-export const fetchAllStations = async (
+const fetchTimed = async (
+  path: string,
   signal: AbortSignal
-): Promise<{ stations: StationReport[]; demo?: true; clock: ClockCheck }> => {
+): Promise<{ data: unknown; clock: ClockCheck }> => {
   const askedAt = Date.now();
-  const { data, headers } = await serverClient.get('/stations', { signal });
+  const { data, headers } = await serverClient.get(path, { signal });
   const serverTime = Date.parse(String(headers.date));
   if (Number.isNaN(serverTime))
     throw new Error('The answer does not say what time it is.');
-  return { ...allStationsSchema.parse(data), clock: { serverTime, askedAt } };
+  return { data, clock: { serverTime, askedAt } };
+};
+
+export const fetchAllStations = async (
+  signal: AbortSignal
+): Promise<{ stations: StationReport[]; demo?: true; clock: ClockCheck }> => {
+  const { data, clock } = await fetchTimed('/stations', signal);
+  return { ...allStationsSchema.parse(data), clock };
+};
+
+/** As much of a station as a watch shows. */
+export const glanceSchema = stationReportSchema
+  .pick({ id: true, name: true, latest: true })
+  .extend({ demo: stationsAnswerSchema.shape.demo });
+export type Glance = z.infer<typeof glanceSchema>;
+
+export const fetchGlance = async (
+  stationId: string,
+  signal: AbortSignal
+): Promise<{ glance: Glance; clock: ClockCheck }> => {
+  const { data, clock } = await fetchTimed(stationPath(stationId), signal);
+  return { glance: glanceSchema.parse(data), clock };
 };
 
 export const fetchOneStation = async (

@@ -20,7 +20,7 @@ const usedGlyphs = Object.fromEntries(
   GLYPH_NAMES.map((name) => [name, ALL_GLYPHS[name]])
 );
 const LATIN_END = 0x17f;
-const latin = `${String.fromCodePoint(...Array(LATIN_END + 1).keys())}–—‘’“”„…−\u202f`;
+const latin = `${String.fromCodePoint(...Array(LATIN_END + 1).keys())}–—‘’“”„…‹›−\u202f`;
 
 /** Cuts the icon font and its name table down to the icons in use, and Roboto to Latin letters. */
 export const subsetFonts = (): Plugin => ({

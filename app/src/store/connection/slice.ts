@@ -1,5 +1,9 @@
 import { SECOND } from '@livewind/core';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  type PayloadAction,
+  type Reducer,
+} from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 import type { ClockCheck } from '@network/wind';
@@ -78,6 +82,8 @@ export const {
   connectivityChanged,
   feedsChecked,
 } = slice.actions;
-export const connectionReducer = savedAs('connection', slice.reducer, {
-  schema,
-});
+
+/** In a browser the watch shares the phone's storage, and must not share its last fetch. */
+export const connectionSavedAs = (key: string): Reducer<Connection> =>
+  savedAs(key, slice.reducer, { schema });
+export const connectionReducer = connectionSavedAs('connection');
