@@ -1,4 +1,4 @@
-// Checks the phone builds as far as that can be done without Xcode or the Android SDK.
+// Checks the phone and Wear OS builds as far as that can be done without Xcode or the Android SDK.
 import { execFileSync } from 'node:child_process';
 import {
   existsSync,
@@ -10,17 +10,18 @@ import {
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { type Bundle, wearFaults } from './wearBundle';
 
 const APP = path.resolve(import.meta.dirname, '../../app');
 const MODULES = path.resolve(APP, '../node_modules');
 const PLATFORMS = ['ios', 'android'] as const;
 type Platform = (typeof PLATFORMS)[number];
 
-/** What to bundle: add a line for each further JavaScript app. */
-const BUNDLES: { platform: Platform; entry: string }[] = [
-  { platform: 'ios', entry: 'index.js' },
-  { platform: 'android', entry: 'index.js' },
-];
+const BUNDLES = {
+  ios: { platform: 'ios', entry: 'index.js' },
+  android: { platform: 'android', entry: 'index.js' },
+  wear: { platform: 'android', entry: 'wear/index.js' },
+} as const;
 
 const HERMESC: Record<string, string | undefined> = {
   'linux-x64': 'linux64-bin/hermesc',
@@ -82,24 +83,27 @@ const checkCodegen = (folder: string): void => {
   console.log(`Codegen: ${sources.length} source files`);
 };
 
-const checkBundle = (
-  folder: string,
-  platform: Platform,
-  entry: string
-): void => {
-  const script = path.join(folder, 'main.js');
+const checkBundle = (folder: string, name: keyof typeof BUNDLES): Bundle => {
+  const { platform, entry } = BUNDLES[name];
+  const script = path.join(folder, `${name}.js`);
+  const map = `${script}.map`;
   reactNative(
     ...['bundle', '--platform', platform, '--entry-file', entry],
     ...['--dev', 'false', '--minify', 'false'],
-    ...['--bundle-output', script, '--assets-dest', folder]
+    ...['--bundle-output', script, '--assets-dest', folder],
+    ...['--sourcemap-output', map]
   );
+  const bundle = {
+    bytes: statSync(script).size,
+    sources: JSON.parse(readFileSync(map, 'utf8')).sources,
+  };
   const machine = `${process.platform}-${process.arch}`;
   const hermesc = HERMESC[machine];
   if (!hermesc) {
     console.log(
       `${entry} on ${platform}: bundled. Bytecode skipped: no hermesc for ${machine}`
     );
-    return;
+    return bundle;
   }
   const bytecode = path.join(folder, 'main.hbc');
   run(path.join(MODULES, 'hermes-compiler/hermesc', hermesc), [
@@ -107,15 +111,33 @@ const checkBundle = (
   ]);
   const megabytes = (statSync(bytecode).size / 1e6).toFixed(1);
   console.log(`${entry} on ${platform}: ${megabytes} MB of Hermes bytecode`);
+  return bundle;
+};
+
+const checkWear = (wear: Bundle, phone: Bundle): void => {
+  const { dependencies } = JSON.parse(
+    run(process.execPath, [
+      path.join(import.meta.dirname, 'print-wear-links.mjs'),
+    ])
+  );
+  const faults = wearFaults(wear, phone, Object.keys(dependencies), (name) =>
+    hasNativeCode(name, 'android')
+  );
+  if (faults.length > 0) {
+    throw new Error(faults.join('\n'));
+  }
+  const share = Math.round((100 * wear.bytes) / phone.bytes);
+  console.log(
+    `Wear OS: ${share} % of the phone's bundle, with only the native packages that it lists`
+  );
 };
 
 const folder = mkdtempSync(path.join(tmpdir(), 'live-wind-native-'));
 try {
   checkAutolinking();
   checkCodegen(folder);
-  for (const { platform, entry } of BUNDLES) {
-    checkBundle(folder, platform, entry);
-  }
+  checkBundle(folder, 'ios');
+  checkWear(checkBundle(folder, 'wear'), checkBundle(folder, 'android'));
 } finally {
   rmSync(folder, { recursive: true });
 }

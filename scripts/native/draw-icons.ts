@@ -7,6 +7,7 @@ import { ANDROID_ICONS, iconSvg } from './icon';
 
 const PNG_SIZES = {
   'ios/LiveWind/Images.xcassets/AppIcon.appiconset/icon.png': 1024,
+  'ios/LiveWindWatch/Images.xcassets/AppIcon.appiconset/icon.png': 1024,
   'web/public/apple-touch-icon.png': 180,
 };
 

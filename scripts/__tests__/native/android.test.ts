@@ -13,11 +13,14 @@ const parser = new XMLParser({
 });
 const { manifest } = parser.parse(readInApp(`${MAIN}/AndroidManifest.xml`));
 const appGradle = readInApp('android/app/build.gradle');
-const xmlFiles = sourcesIn('android', /\.xml$/);
+const sharedGradle = readInApp('android/shared/module.gradle');
+const inBothBuilds = (name) =>
+  ['android', 'wear'].flatMap((build) => sourcesIn(build, name));
+const xmlFiles = inBothBuilds(/\.xml$/);
 
-describe('the Gradle project', () => {
+describe('the Gradle projects', () => {
   it('names only paths that exist', () => {
-    const paths = sourcesIn('android', /\.gradle$/).flatMap((gradle) =>
+    const paths = inBothBuilds(/\.gradle$/).flatMap((gradle) =>
       Array.from(
         readInApp(gradle).matchAll(
           /(?<=\bfile\(["'])[^"']+|(?<=["'])\.\.\/[^"']+/g
@@ -54,7 +57,7 @@ describe('the Gradle project', () => {
     expect(appGradle).toMatch(
       /"preReleaseBuild".*dependsOn\(checkReleaseSettings\)/
     );
-    expect(appGradle.match(/release \{[^}]*\}/)[0]).not.toContain(
+    expect(sharedGradle.match(/release \{[^}]*\}/)[0]).not.toContain(
       'signingConfigs.debug'
     );
   });
@@ -100,7 +103,78 @@ describe('the Android app', () => {
   });
 
   it('copies the fonts at build time, and keeps no second copy', () => {
-    expect(appGradle).toContain('preBuild.dependsOn(copyTextFonts)');
-    expect(sourcesIn('android', /\.ttf$/)).toEqual([]);
+    expect(sharedGradle).toContain('preBuild.dependsOn(copyTextFonts)');
+    expect(inBothBuilds(/\.ttf$/)).toEqual([]);
+  });
+});
+
+describe('the Wear OS app', () => {
+  const wearGradle = readInApp('wear/app/build.gradle');
+  const wear = parser.parse(
+    readInApp('wear/app/src/main/AndroidManifest.xml')
+  ).manifest;
+  const kotlinOf = (name) =>
+    readInApp(`wear/app/src/main/java/org/example/livewind/${name}.kt`);
+  const settingOf = (gradle, name) =>
+    gradle.match(new RegExp(`^ *${name} (.+)$`, 'm'))[1];
+
+  it('is a watch app that needs its phone, and asks only for the network', () => {
+    expect(wear['uses-feature'].name).toBe('android.hardware.type.watch');
+    expect(wear['uses-permission'].name).toBe('android.permission.INTERNET');
+    expect(wear.application['meta-data']).toEqual([
+      { name: 'com.google.android.wearable.standalone', value: 'false' },
+    ]);
+  });
+
+  it("has the phone app's id and key, and a version code of its own", () => {
+    for (const name of ['applicationId', 'namespace'])
+      expect(settingOf(wearGradle, name)).toBe(settingOf(appGradle, name));
+    expect(settingOf(wearGradle, 'versionCode')).not.toBe(
+      settingOf(appGradle, 'versionCode')
+    );
+    for (const gradle of [appGradle, wearGradle]) {
+      expect(gradle).toMatch(/^apply from: .*shared\/module.gradle/m);
+      expect(gradle).not.toContain('signingConfig');
+    }
+  });
+
+  it('finds the shared paths from its own module', () => {
+    const paths = Array.from(
+      sharedGradle.matchAll(/file\("(.+?)"\)/g),
+      ([, file]) => inApp('wear/app', file)
+    );
+    expect(paths.length).toBeGreaterThan(5);
+    expect(paths.filter((file) => !existsSync(file))).toEqual([]);
+  });
+
+  it("starts the watch's entry point under the app's name", () => {
+    const { name, activity } = wear.application;
+    expect(settingOf(wearGradle, 'entryFile')).toBe('= file("../index.js")');
+    expect(kotlinOf(name.slice(1))).toContain(
+      'jsMainModulePath = "wear/index"'
+    );
+    expect(kotlinOf(activity.name.slice(1))).toContain(
+      `= "${JSON.parse(readInApp('app.json')).name}"`
+    );
+  });
+
+  it('has the data-layer module that the TypeScript calls, as the phone app has', () => {
+    const kotlin = readInApp(
+      'android/shared/java/org/example/livewind/HandoverItem.kt'
+    );
+    const script = readInApp('src/watchLink/handoverItem.ts');
+    expect(kotlin.match(/(?<=@ReactMethod\s+fun )\w+/g)).toEqual(
+      script.match(/(?<=^ {2})\w+(?=: \()/gm)
+    );
+    expect(kotlin).toContain(
+      `NAME = "${script.match(/NativeModules\.(\w+)/)[1]}"`
+    );
+    expect(kotlin).toContain(
+      `emitDeviceEvent("${script.match(/CHANGED = '(\w+)'/)[1]}")`
+    );
+    const applications = inBothBuilds(/Application\.kt$/).map(readInApp);
+    expect(
+      applications.filter((source) => source.includes('+ HandoverPackage()'))
+    ).toHaveLength(2);
   });
 });

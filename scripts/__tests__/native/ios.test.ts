@@ -28,8 +28,21 @@ const filesUnder = (id, folder) => {
 };
 const files = filesUnder(objects[rootObject].mainGroup, inApp('ios'));
 
-const builtBy = (phase) =>
-  ofKind(phase)
+const targetOf = (name) =>
+  ofKind('PBXNativeTarget').find((target) => target.name === name);
+
+const phasesOf = (target, isa) =>
+  targetOf(target)
+    .buildPhases.map(({ value }) => objects[value])
+    .filter((phase) => phase.isa === isa);
+
+const settingsOf = (target) =>
+  objects[targetOf(target).buildConfigurationList].buildConfigurations.map(
+    ({ value }) => objects[value].buildSettings
+  );
+
+const builtBy = (phase, target = 'LiveWind') =>
+  phasesOf(target, phase)
     .flatMap((each) => each.files)
     .map(({ value }) => objects[value].fileRef)
     .flatMap((id) => objects[id].children?.map(({ value }) => value) ?? id)
@@ -63,11 +76,16 @@ describe('the Xcode project', () => {
     ).toEqual([]);
   });
 
-  it('compiles every Swift file', () => {
-    expect(new Set(builtBy('PBXSourcesBuildPhase'))).toEqual(
-      new Set(sourcesIn('ios', /\.swift$/).map((file) => inApp(file)))
-    );
-  });
+  it.each(['LiveWind', 'LiveWindWatch'])(
+    'compiles every Swift file of %s',
+    (target) => {
+      expect(new Set(builtBy('PBXSourcesBuildPhase', target))).toEqual(
+        new Set(
+          sourcesIn(`ios/${target}`, /\.swift$/).map((file) => inApp(file))
+        )
+      );
+    }
+  );
 
   it.each(sourcesIn('ios/scripts', /\.sh$/))('runs %s in a build', (file) => {
     accessSync(inApp(file), constants.X_OK);
@@ -144,11 +162,51 @@ describe('the iOS app', () => {
     });
   });
 
-  it('has an icon that the App Store takes', () => {
-    const icon = readFileSync(
-      inApp('ios/LiveWind/Images.xcassets/AppIcon.appiconset/icon.png')
+  it.each(['LiveWind', 'LiveWindWatch'])(
+    'has an icon that the App Store takes in %s',
+    (target) => {
+      const icon = readFileSync(
+        inApp('ios', target, 'Images.xcassets/AppIcon.appiconset/icon.png')
+      );
+      const { width, height, alpha } = PNG.sync.read(icon);
+      expect([width, height, alpha]).toEqual([1024, 1024, false]);
+    }
+  );
+});
+
+describe('the Apple Watch app', () => {
+  it('is built before the iOS app, and embedded in it', () => {
+    const watch = targetOf('LiveWindWatch');
+    const [{ value: dependency }] = targetOf('LiveWind').dependencies;
+    const [embed] = phasesOf('LiveWind', 'PBXCopyFilesBuildPhase');
+    expect(objects[objects[dependency].target]).toBe(watch);
+    expect(unquote(embed.dstPath)).toBe('$(CONTENTS_FOLDER_PATH)/Watch');
+    expect(objects[embed.files[0].value].fileRef).toBe(watch.productReference);
+  });
+
+  it("extends the iOS app's id, and has its version", () => {
+    const watchInfo = plist.parse(readInApp('ios/LiveWindWatch/Info.plist'));
+    expect(watchInfo.WKApplication).toBe(true);
+    settingsOf('LiveWind').forEach((phone, configuration) => {
+      const id = unquote(phone.PRODUCT_BUNDLE_IDENTIFIER);
+      expect(watchInfo.WKCompanionAppBundleIdentifier).toBe(id);
+      expect(settingsOf('LiveWindWatch')[configuration]).toMatchObject({
+        SDKROOT: 'watchos',
+        PRODUCT_BUNDLE_IDENTIFIER: `"${id}.watchkitapp"`,
+        MARKETING_VERSION: phone.MARKETING_VERSION,
+        CURRENT_PROJECT_VERSION: phone.CURRENT_PROJECT_VERSION,
+      });
+    });
+  });
+
+  it.each(LANGUAGES)('asks for the phone app in %s', (language) => {
+    const file = 'ios/LiveWindWatch/Localizable.xcstrings';
+    const { localizations } = JSON.parse(readInApp(file)).strings.openPhone;
+    expect(localizations[language].stringUnit.value).toBe(
+      JSON.parse(readInApp(`i18n/watch/${language}.json`)).openPhone
     );
-    const { width, height, alpha } = PNG.sync.read(icon);
-    expect([width, height, alpha]).toEqual([1024, 1024, false]);
+    expect(builtBy('PBXResourcesBuildPhase', 'LiveWindWatch')).toContain(
+      inApp(file)
+    );
   });
 });
