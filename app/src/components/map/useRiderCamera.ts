@@ -7,7 +7,7 @@ import { selectLocating, selectRiderPosition } from '@store/rider/selectors';
 import type { MapCamera } from './surface/contract';
 import { boxAround, widen } from './viewport';
 
-const NEARBY_KM = 30;
+export const NEARBY_KM = 30;
 /** With room for the markers on its edges. */
 export const COVERAGE_VIEW: Box = widen(COVERAGE_BOX, 0.08);
 
@@ -23,13 +23,19 @@ interface RiderCamera {
   keepView: () => void;
 }
 
-/** Starts at the rider, or at the coverage area when location is denied. */
-export const useRiderCamera = (): RiderCamera => {
+/** Starts at the given box, which may come late; without one at the rider, or at the coverage area when location is denied. */
+export const useRiderCamera = (given: Box | null = null): RiderCamera => {
   const camera = useRef<MapCamera>(null);
   const position = useWindSelector(selectRiderPosition);
   const locating = useWindSelector(selectLocating);
-  const [firstBox] = useState(() => homeBoxOf(position));
+  const [firstBox] = useState(() => given ?? homeBoxOf(position));
   const awaitsFix = useRef(true);
+
+  useEffect(() => {
+    if (!given) return;
+    awaitsFix.current = false;
+    if (given !== firstBox) camera.current?.show(given);
+  }, [given, firstBox]);
 
   useEffect(() => {
     if (!awaitsFix.current || (locating !== 'found' && locating !== 'denied'))

@@ -7,6 +7,8 @@ interface Props {
   directionDeg: number | null;
   size: number;
   color: string;
+  /** Only a forecast is drawn in outline. */
+  outline?: boolean;
 }
 
 /** Points north, and stays inside its box however it is turned. */
@@ -18,17 +20,28 @@ export const DownwindArrow = ({
   directionDeg,
   size,
   color,
-}: Props): ReactElement => (
-  <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
-    {directionDeg === null ? (
-      <Circle testID="no-direction" cx={12} cy={12} r={4.5} fill={color} />
-    ) : (
-      <Path
-        testID="downwind-arrow"
-        d={ARROW}
-        fill={color}
-        transform={`rotate(${downwindOf(directionDeg)} 12 12)`}
-      />
-    )}
-  </Svg>
-);
+  outline = false,
+}: Props): ReactElement => {
+  const paint = outline
+    ? {
+        fill: 'none',
+        stroke: color,
+        strokeWidth: 1.4,
+        strokeLinejoin: 'round' as const,
+      }
+    : { fill: color };
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
+      {directionDeg === null ? (
+        <Circle testID="no-direction" cx={12} cy={12} r={4.5} {...paint} />
+      ) : (
+        <Path
+          testID="downwind-arrow"
+          d={ARROW}
+          {...paint}
+          transform={`rotate(${downwindOf(directionDeg)} 12 12)`}
+        />
+      )}
+    </Svg>
+  );
+};

@@ -25,6 +25,8 @@ interface Props extends Standing {
   tracked: boolean;
   named: boolean;
   unit: WindUnit;
+  /** In a replay, where another reading is no news. */
+  replayed: boolean;
   onPress: (stationId: string) => void;
 }
 
@@ -37,6 +39,7 @@ export const StationMarker = memo(
     tracked,
     named,
     unit,
+    replayed,
     onPress,
     ...standing
   }: Props): ReactElement => {
@@ -75,7 +78,8 @@ export const StationMarker = memo(
           scale,
           palette.isDark,
         ])}
-        news={reading.observedAt}
+        news={replayed ? undefined : reading.observedAt}
+        fleeting={replayed}
         onPress={() => onPress(station.id)}>
         {/* As much room above the card as the name takes below, so that the card sits on the station. */}
         <View

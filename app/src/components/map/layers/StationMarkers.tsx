@@ -27,8 +27,9 @@ const selectStationIndex = createSelector(selectActiveStations, indexStations);
 interface Props {
   viewport: Viewport;
   readings: Readonly<Record<string, Reading | undefined>>;
-  /** The moment that the readings are judged at. */
   now: number;
+  /** In a replay, the moment that decides which readings are live. Ages still count from now. */
+  frameAt?: number;
   offline: boolean;
   trackedId: string | undefined;
   /** Gets the stations that the pressed marker stands for. */
@@ -40,6 +41,7 @@ export const StationMarkers = ({
   viewport,
   readings,
   now,
+  frameAt,
   offline,
   trackedId,
   onPress,
@@ -62,7 +64,7 @@ export const StationMarkers = ({
     groups,
     readings,
     trackedId,
-    now,
+    now: frameAt ?? now,
     zoom,
     room,
   });
@@ -94,8 +96,10 @@ export const StationMarkers = ({
           tracked={station.id === trackedId}
           named={named}
           unit={unit}
+          replayed={frameAt !== undefined}
           onPress={press}
           {...standingOf(reading, now, offline)}
+          live={standingOf(reading, frameAt ?? now, offline).live}
         />
       ))}
     </>
