@@ -165,9 +165,9 @@ test('damage to the packed cells is an error, never another picture', async () =
     fc.asyncProperty(
       fc.nat(15),
       fc.integer({ min: 1, max: 255 }),
-      async (offset, flip) => {
+      async (offset, shift) => {
         const bytes = Buffer.from(file);
-        bytes[packedAt + offset] ^= flip;
+        bytes[packedAt + offset] += shift;
         const read = await readOdim({ ...DANISH, bytes }).catch(() => null);
         if (read) expect(read.grid.cells).toEqual(cells);
         else refusals += 1;

@@ -2,7 +2,12 @@ import { PNG } from 'pngjs';
 import proj4 from 'proj4';
 
 import { cellOfRain, DRY, rainOfEcho } from '../picture';
-import { checkBox, checkGridSize, type PlacedGrid } from './placedGrid';
+import {
+  blankCells,
+  checkBox,
+  checkGridSize,
+  type PlacedGrid,
+} from './placedGrid';
 import type { ArsoFile } from './radarFile';
 
 const KM_PER_DEGREE = 111.2;
@@ -70,7 +75,7 @@ export const readArsoPng = async ({
   const [west, south, east, north] = box;
   const [lonStep, latStep] = [(east - west) / width, (north - south) / height];
 
-  const cells = new Uint8Array(width * height);
+  const cells = blankCells(width * height);
   let [known, unknown] = [0, 0];
   for (let index = 0; index < cells.length; index += 1) {
     const [column, row] = [index % width, Math.floor(index / width)];

@@ -8,11 +8,14 @@ import { checkGridSize } from './placedGrid';
 const NAME = 'radar.h5';
 const MOST_UNZIPPED_BYTES = 64 * 1024 * 1024;
 const INTEGER_CLASS = 0;
+const LEAST_STRIP_ROWS = 128;
 
 export interface RawGrid {
   width: number;
   height: number;
-  values: Uint8Array | Uint16Array;
+  bytesPerValue: number;
+  /** Its values in strips of whole rows, so that they are never all in memory. */
+  strips: () => Iterable<Uint8Array | Uint16Array>;
 }
 
 export interface Hdf5 {
@@ -37,7 +40,7 @@ const gridOf = (file: File, path: string): RawGrid => {
     throw new Error(`it has no grid at ${path}`);
   const [height, width] = dataset.shape;
   checkGridSize(width, height);
-  const { type, signed, size, littleEndian } = dataset.metadata;
+  const { type, signed, size, littleEndian, chunks } = dataset.metadata;
   if (
     type !== INTEGER_CLASS ||
     signed ||
@@ -45,7 +48,19 @@ const gridOf = (file: File, path: string): RawGrid => {
     (size === 2 && !littleEndian)
   )
     throw new Error('its cells are not unsigned numbers of 8 or 16 bits');
-  return { width, height, values: dataset.value as RawGrid['values'] };
+  // A strip ends where the file's chunks do, so that none is unpacked twice.
+  const chunkRows = chunks?.[0] || 1;
+  const stripRows = Math.ceil(LEAST_STRIP_ROWS / chunkRows) * chunkRows;
+  return {
+    width,
+    height,
+    bytesPerValue: size,
+    *strips() {
+      for (let top = 0; top < height; top += stripRows)
+        yield dataset.slice([[top, Math.min(top + stripRows, height)], []]) as
+          Uint8Array | Uint16Array;
+    },
+  };
 };
 
 export const readHdf5 = async <Result>(

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { cellOfRain, DRY, NOT_COVERED, rainOfEcho } from '../picture';
 import { type Hdf5, type RawGrid, readHdf5 } from './hdf5';
-import { checkBox, type PlacedGrid } from './placedGrid';
+import { blankCells, checkBox, type PlacedGrid } from './placedGrid';
 import type { OdimFile } from './radarFile';
 
 const FIVE_MINUTES_AN_HOUR = 12;
@@ -70,7 +70,7 @@ const timeOf = ({ date, time }: Header): number => {
 };
 
 const cellsOf = (
-  { values }: RawGrid,
+  { width, height, bytesPerValue, strips }: RawGrid,
   header: Header,
   measures: OdimFile['measures']
 ): Uint8Array<ArrayBuffer> => {
@@ -78,16 +78,20 @@ const cellsOf = (
   if (header.quantity !== undefined && !quantity.test(header.quantity))
     throw new Error('it measures something else than expected');
   const cellByValue = Uint8Array.from(
-    { length: 256 ** values.BYTES_PER_ELEMENT },
+    { length: 256 ** bytesPerValue },
     (_, value) => {
       if (value === header.nodata) return NOT_COVERED;
       if (value === header.undetect) return DRY;
       return cellOfRain(mmPerHour(value * header.gain + header.offset, header));
     }
   );
-  const cells = new Uint8Array(values.length);
-  for (let index = 0; index < cells.length; index += 1)
-    cells[index] = cellByValue[values[index]];
+  const cells = blankCells(width * height);
+  let filled = 0;
+  for (const values of strips()) {
+    for (let index = 0; index < values.length; index += 1)
+      cells[filled + index] = cellByValue[values[index]];
+    filled += values.length;
+  }
   return cells;
 };
 

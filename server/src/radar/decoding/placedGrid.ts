@@ -1,3 +1,4 @@
+/// <reference lib="es2024.arraybuffer" />
 import type { Box } from '@livewind/core';
 
 import {
@@ -38,6 +39,10 @@ export const checkBox = ([west, south, east, north]: Box): void => {
     throw new Error('its place on the map is not believable');
 };
 
+/** A resizable buffer has pages of its own, which go back to the system with it. The C heap would keep old pictures' room. */
+export const blankCells = (count: number): RainGrid['cells'] =>
+  new Uint8Array(new ArrayBuffer(count, { maxByteLength: count }), 0, count);
+
 const latticeOf = ({ box, locate }: PlacedGrid): Lattice => {
   const [west, south] = box.map(Math.floor);
   const [, , east, north] = box.map(Math.ceil);
@@ -58,7 +63,7 @@ const halve = (fine: RainGrid): RainGrid => {
   const [width, height] = [fine.width, fine.height].map((side) =>
     Math.ceil(side / 2)
   );
-  const cells = new Uint8Array(width * height);
+  const cells = blankCells(width * height);
   for (let row = 0; row < fine.height; row += 1) {
     const [from, to] = [row * fine.width, Math.floor(row / 2) * width];
     for (let column = 0; column < fine.width; column += 1) {
