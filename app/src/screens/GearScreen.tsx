@@ -42,6 +42,7 @@ export const GearScreen = ({
       title={t('title')}
       subtitle={t('held', { held, limit: GEAR_LIMIT })}>
       <ActionButton
+        testID="add-gear"
         title={t('add')}
         disabled={isFull}
         onPress={() => open(NEW_GEAR)}
