@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { FONTS, usePalette } from '@assets/theme';
@@ -13,6 +13,8 @@ export interface WordsProps extends TextProps {
   largestScale?: number;
 }
 
+const WithinWords = createContext(false);
+
 /** The app's one text element. */
 export const Words = ({
   size = 14,
@@ -20,15 +22,22 @@ export const Words = ({
   color,
   largestScale,
   style,
+  children,
   ...text
 }: WordsProps): ReactElement => {
   const palette = usePalette();
+  const isInner = useContext(WithinWords);
   const fontSize = size * useTextScale(largestScale);
   const type = {
     fontFamily: FONTS[weight],
     fontSize,
-    lineHeight: Math.round(fontSize * 1.25),
+    // On a phone, an inner line height applies to the whole line, and would clip a large number.
+    lineHeight: isInner ? undefined : Math.round(fontSize * 1.25),
     color: color ?? palette.text,
   };
-  return <Text allowFontScaling={false} style={[type, style]} {...text} />;
+  return (
+    <Text allowFontScaling={false} style={[type, style]} {...text}>
+      <WithinWords value>{children}</WithinWords>
+    </Text>
+  );
 };
