@@ -19,6 +19,20 @@ import {
 import { openRainRadar } from '../radar/rainRadar';
 
 const RETRY_SECONDS = 30;
+const PASSING_TILE = {
+  'content-type': 'image/png',
+  'cache-control': 'no-store',
+};
+const KEPT_TILE = {
+  ...PASSING_TILE,
+  'cache-control': 'public, max-age=900, immutable',
+};
+
+/** Unlike `await`, it lets a cached tile go out within the same call. */
+const whenReady = <Value>(
+  value: Value | Promise<Value>,
+  use: (ready: Value) => unknown
+): unknown => (value instanceof Promise ? value.then(use) : use(value));
 
 const areaQuerySchema = z.object({
   area: z
@@ -70,29 +84,27 @@ export const radarRoutes: Routes = (api, parts) => {
         },
       },
     },
-    async ({ params, query }, reply) => {
+    ({ params, query }, reply) => {
       const { wanted, newestSince } = wishOf(query.at);
-      const shown = await radar.pictures(wanted);
-      if (!shown.some(({ picture }) => picture.takenAt >= newestSince))
-        throw new Refusal(
-          503,
-          'radar_unavailable',
-          'There is no radar picture that is fresh enough.',
-          RETRY_SECONDS
-        );
-      // Only the very pictures that the address names may be kept under it, and never made-up ones.
-      const isAsNamed = wanted.every(
-        ({ since }, index) => shown[index]?.picture.takenAt === since
-      );
-      const tile = await radar.tiles.get(shown, params);
-      reply.headers({
-        'content-type': 'image/png',
-        'cache-control':
-          isAsNamed && !parts.demo
-            ? 'public, max-age=900, immutable'
-            : 'no-store',
+      return whenReady(radar.pictures(wanted), (shown) => {
+        if (!shown.some(({ picture }) => picture.takenAt >= newestSince))
+          throw new Refusal(
+            503,
+            'radar_unavailable',
+            'There is no radar picture that is fresh enough.',
+            RETRY_SECONDS
+          );
+        // Only the very pictures that the address names may be kept under it, and never made-up ones.
+        const mayBeKept =
+          !parts.demo &&
+          wanted.every(
+            ({ since }, index) => shown[index]?.picture.takenAt === since
+          );
+        return whenReady(radar.tiles.get(shown, params), (tile) => {
+          reply.headers(mayBeKept ? KEPT_TILE : PASSING_TILE);
+          return tile;
+        });
       });
-      return tile;
     }
   );
 };
