@@ -31,8 +31,8 @@ const KEPT_TILE = {
 /** Unlike `await`, it lets a cached tile go out within the same call. */
 const whenReady = <Value>(
   value: Value | Promise<Value>,
-  use: (ready: Value) => unknown
-): unknown => (value instanceof Promise ? value.then(use) : use(value));
+  next: (ready: Value) => unknown
+): unknown => (value instanceof Promise ? value.then(next) : next(value));
 
 const areaQuerySchema = z.object({
   area: z
