@@ -3,6 +3,7 @@ import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
+import { compileAtOnce } from './web/plugins/compileAtOnce.mts';
 import { precompress } from './web/plugins/precompress.mts';
 import { subsetFonts } from './web/plugins/subsetFonts.mts';
 import { compileWorklets } from './web/plugins/worklets.mts';
@@ -20,7 +21,13 @@ const scripts = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 
 export default defineConfig(({ mode }) => ({
   root: 'web',
-  plugins: [compileWorklets(), subsetFonts(), react(), precompress()],
+  plugins: [
+    compileWorklets(),
+    subsetFonts(),
+    react(),
+    compileAtOnce(),
+    precompress(),
+  ],
   define: {
     global: 'globalThis',
     __DEV__: JSON.stringify(mode !== 'production'),

@@ -11,18 +11,20 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StatusBar, StyleSheet } from 'react-native';
 
 import { usePalette } from '@assets/theme';
-import { GearItemScreen } from '@screens/GearItemScreen';
-import { GearScreen } from '@screens/GearScreen';
 import { LiveMapScreen } from '@screens/LiveMapScreen';
-import { ProfileScreen } from '@screens/ProfileScreen';
-import { ReplayScreen } from '@screens/ReplayScreen';
-import { SignInScreen } from '@screens/SignInScreen';
-import { StationDetailScreen } from '@screens/StationDetailScreen';
 
+import { later } from '../launchOrder/later';
 import type { WindRoutes } from './routes';
 import { useSignInWhenRefused } from './useSignInWhenRefused';
 
 const Stack = createStackNavigator<WindRoutes>();
+
+const StationDetailScreen = later('StationDetailScreen');
+const ReplayScreen = later('ReplayScreen');
+const ProfileScreen = later('ProfileScreen');
+const GearScreen = later('GearScreen');
+const GearItemScreen = later('GearItemScreen');
+const SignInScreen = later('SignInScreen');
 
 const LINKS: LinkingOptions<WindRoutes> = {
   enabled: Platform.OS === 'web',

@@ -83,8 +83,8 @@ export const addShorelines = (map: LibreMap): void => {
       ...(map.getZoom() >= DETAIL_ZOOM && { land, lakes, addedWaters }),
     });
   loadWhatShows({ overview });
-  void map.once('idle', loadForZoom);
-  map.on('moveend', loadForZoom);
+  // Once the map is at rest, so that the markers' own files go first.
+  map.on('idle', loadForZoom);
 };
 
 export const paintShorelines = (map: LibreMap, palette: Palette): void => {
