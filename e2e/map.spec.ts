@@ -5,6 +5,7 @@ import {
   HVIDE_SANDE,
   LEUCATE,
 } from '../server/__tests__/support/wind';
+import { buttonOf } from './support/account';
 import { standingAt, windyCoast } from './support/coast';
 import { markerOf, pillOf, test } from './support/riderTest';
 
@@ -48,7 +49,41 @@ test.describe('with location denied', () => {
     await expect(markerOf(page, HVIDE_SANDE)).toBeInViewport();
     await expect(markerOf(page, LEUCATE)).toBeInViewport();
     await expect(page.getByText('No stations here yet')).toBeHidden();
+
+    await pillOf(page).tap();
+    await buttonOf(page, 'Pin a spot instead').tap();
+    await markerOf(page, HVIDE_SANDE).tap();
+    await expect(buttonOf(page, 'Pin as home')).toBeVisible();
   });
+});
+
+test("the pill works without the map's script, which can be asked for again", async ({
+  page,
+}) => {
+  await page.route(/laterParts/, (route) => route.abort());
+  await page.goto('/');
+  await expect(pillOf(page)).toContainText('Leucate');
+  await expect(page.getByRole('alert')).toContainText('did not load');
+
+  await page.unrouteAll();
+  await buttonOf(page, 'Try again').tap();
+  await expect(markerOf(page, LEUCATE)).toBeInViewport();
+});
+
+test('without WebGL the map says so, and the pill still leads to the chart', async ({
+  page,
+}) => {
+  await page.addInitScript(`{
+    const { getContext } = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.getContext = function (kind, ...rest) {
+      return kind.startsWith('webgl') ? null : getContext.call(this, kind, ...rest);
+    };
+  }`);
+  await page.goto('/');
+  await expect(page.getByText('cannot draw the map')).toBeVisible();
+
+  await pillOf(page).getByText('Leucate').tap();
+  await expect(page.getByTestId('series').locator('canvas')).toBeVisible();
 });
 
 test.describe('in Lisbon', () => {

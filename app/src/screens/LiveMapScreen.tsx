@@ -1,4 +1,3 @@
-import type { Box } from '@livewind/core';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,15 +14,11 @@ import { MapButtons } from '@components/map/controls/MapButtons';
 import { PickHomeNotice } from '@components/map/controls/PickHomeNotice';
 import { RadarNotice } from '@components/map/controls/RadarNotice';
 import { TrackedPill } from '@components/map/controls/TrackedPill';
-import { LiveMarkers } from '@components/map/layers/LiveMarkers';
-import { RadarLayer } from '@components/map/layers/RadarLayer';
-import { RiderDot } from '@components/map/layers/RiderDot';
 import { NoPositionSheet } from '@components/map/sheets/NoPositionSheet';
 import { SourcesSheet } from '@components/map/sheets/SourcesSheet';
 import { StationSheet } from '@components/map/sheets/StationSheet';
-import { MapSurface } from '@components/map/surface/MapSurface';
 import { COVERAGE_VIEW, useRiderCamera } from '@components/map/useRiderCamera';
-import { boxHolding, type Viewport, widen } from '@components/map/viewport';
+import { boxForGroup, type Viewport } from '@components/map/viewport';
 import type { ScreenProps } from '@navigators/routes';
 import type { KnownStation } from '@network/wind';
 import {
@@ -32,6 +27,10 @@ import {
 } from '@store/connection/selectors';
 import { useWindDispatch, useWindSelector } from '@store/hooks';
 import { askForLocation } from '@store/rider/followRider';
+
+import { later } from '../launchOrder/later';
+
+const LiveMap = later('LiveMap');
 
 type OpenSheet =
   | { kind: 'station'; stationId: string }
@@ -44,7 +43,8 @@ export const LiveMapScreen = ({
   const { t } = useTranslation('map');
   const dispatch = useWindDispatch();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const { camera, firstBox, returnToRider, keepView } = useRiderCamera();
+  const { camera, firstBox, returnToRider, keepView, show, zoomBy } =
+    useRiderCamera();
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const feedsDown = useWindSelector(selectFeedsDown);
@@ -55,6 +55,10 @@ export const LiveMapScreen = ({
 
   const closeSheet = (): void => setSheet(null);
   const picksHome = route.params?.pick === 'home';
+  const startPicking = (): void => {
+    closeSheet();
+    navigation.setParams({ pick: 'home' });
+  };
   const stopPicking = (): void => {
     closeSheet();
     navigation.setParams({ pick: undefined });
@@ -63,18 +67,10 @@ export const LiveMapScreen = ({
     closeSheet();
     navigation.navigate('Station', { stationId });
   };
-  const show = (box: Box): void => {
-    keepView();
-    camera.current?.show(box);
-  };
-  const zoomBy = (levels: number): void => {
-    keepView();
-    camera.current?.zoomBy(levels);
-  };
   const pressMarker = (members: KnownStation[]): void =>
     members.length === 1
       ? setSheet({ kind: 'station', stationId: members[0].id })
-      : show(widen(boxHolding(members), 0.35));
+      : show(boxForGroup(members));
   const locate = async (): Promise<void> => {
     returnToRider();
     const outcome = await dispatch(askForLocation());
@@ -84,16 +80,15 @@ export const LiveMapScreen = ({
 
   return (
     <View style={styles.screen}>
-      <MapSurface
+      <LiveMap
         ref={camera}
         firstBox={firstBox}
         bottomInset={bottom + TARGET + MAP_MARGIN}
         onSettle={setViewport}
-        onGesture={keepView}>
-        <RadarLayer />
-        <RiderDot />
-        {viewport && <LiveMarkers viewport={viewport} onPress={pressMarker} />}
-      </MapSurface>
+        onGesture={keepView}
+        viewport={viewport}
+        onPress={pressMarker}
+      />
       <View
         pointerEvents="box-none"
         style={[styles.overlay, { top, right, bottom, left }]}>
@@ -113,13 +108,13 @@ export const LiveMapScreen = ({
             <DemoTag />
           </View>
         </View>
-        <BandKey onSources={() => setSheet({ kind: 'sources' })} />
         <MapButtons
           viewport={viewport}
           onProfile={() => navigation.navigate('Profile')}
           onZoom={zoomBy}
           onLocate={locate}
         />
+        <BandKey onSources={() => setSheet({ kind: 'sources' })} />
       </View>
       {sheet?.kind === 'station' && (
         <StationSheet
@@ -131,7 +126,11 @@ export const LiveMapScreen = ({
       )}
       {sheet?.kind === 'sources' && <SourcesSheet onClose={closeSheet} />}
       {(sheet?.kind === 'denied' || sheet?.kind === 'unavailable') && (
-        <NoPositionSheet why={sheet.kind} onClose={closeSheet} />
+        <NoPositionSheet
+          why={sheet.kind}
+          onPick={startPicking}
+          onClose={closeSheet}
+        />
       )}
     </View>
   );
@@ -142,7 +141,6 @@ const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
     margin: MAP_MARGIN,
-    justifyContent: 'space-between',
   },
   notices: { maxWidth: 440, gap: 6 },
   tag: { alignItems: 'flex-start' },

@@ -15,7 +15,7 @@ import { RiderDot } from '@components/map/layers/RiderDot';
 import { SourcesSheet } from '@components/map/sheets/SourcesSheet';
 import { MapSurface } from '@components/map/surface/MapSurface';
 import { useRiderCamera } from '@components/map/useRiderCamera';
-import { boxHolding, type Viewport, widen } from '@components/map/viewport';
+import { boxForGroup, type Viewport } from '@components/map/viewport';
 import { FrameControls } from '@components/replay/FrameControls';
 import { FrameMarkers } from '@components/replay/FrameMarkers';
 import { ReplayHeader } from '@components/replay/ReplayHeader';
@@ -38,7 +38,7 @@ export const ReplayScreen = ({
   const { t } = useTranslation(['replay', 'map']);
   const { top, right, bottom, left } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const { camera, firstBox, keepView } = useRiderCamera(
+  const { camera, firstBox, keepView, show, zoomBy } = useRiderCamera(
     useOpeningBox(chosenId)
   );
   const [viewport, setViewport] = useState<Viewport | null>(null);
@@ -55,15 +55,11 @@ export const ReplayScreen = ({
     [navigation, t]
   );
 
-  const zoomBy = (levels: number): void => {
-    keepView();
-    camera.current?.zoomBy(levels);
-  };
   const pressMarker = (members: KnownStation[]): void => {
     keepView();
     if (members.length === 1)
       navigation.setParams({ stationId: members[0].id });
-    else camera.current?.show(widen(boxHolding(members), 0.35));
+    else show(boxForGroup(members));
   };
 
   const isLow = height < LOW_SCREEN;

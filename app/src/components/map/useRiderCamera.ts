@@ -1,5 +1,11 @@
 import { type Box, COVERAGE_BOX, type Position } from '@livewind/core';
-import { type RefObject, useEffect, useRef, useState } from 'react';
+import {
+  type RefObject,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 
 import { useWindSelector } from '@store/hooks';
 import { selectLocating, selectRiderPosition } from '@store/rider/selectors';
@@ -21,6 +27,9 @@ interface RiderCamera {
   returnToRider: () => void;
   /** The rider has chosen a view, which a late position must not take away. */
   keepView: () => void;
+  /** Both count as the rider's choice of view. */
+  show: (box: Box) => void;
+  zoomBy: (levels: number) => void;
 }
 
 /** Starts at the given box, which may come late; without one at the rider, or at the coverage area when location is denied. */
@@ -28,31 +37,45 @@ export const useRiderCamera = (given: Box | null = null): RiderCamera => {
   const camera = useRef<MapCamera>(null);
   const position = useWindSelector(selectRiderPosition);
   const locating = useWindSelector(selectLocating);
-  const [firstBox] = useState(() => given ?? homeBoxOf(position));
+  const [firstBox, setFirstBox] = useState(() => given ?? homeBoxOf(position));
   const awaitsFix = useRef(true);
+  // On the web the map comes after the first paint, and then opens on the last box asked for.
+  const goTo = useCallback(
+    (box: Box): void => (camera.current?.show ?? setFirstBox)(box),
+    []
+  );
+  const keepView = (): void => {
+    awaitsFix.current = false;
+  };
 
   useEffect(() => {
     if (!given) return;
     awaitsFix.current = false;
-    if (given !== firstBox) camera.current?.show(given);
-  }, [given, firstBox]);
+    if (given !== firstBox) goTo(given);
+  }, [given, firstBox, goTo]);
 
   useEffect(() => {
     if (!awaitsFix.current || (locating !== 'found' && locating !== 'denied'))
       return;
     awaitsFix.current = locating === 'denied';
-    camera.current?.show(homeBoxOf(position));
-  }, [locating, position]);
+    goTo(homeBoxOf(position));
+  }, [goTo, locating, position]);
 
   return {
     camera,
     firstBox,
     returnToRider: () => {
       awaitsFix.current = true;
-      if (position) camera.current?.show(homeBoxOf(position));
+      if (position) goTo(homeBoxOf(position));
     },
-    keepView: () => {
-      awaitsFix.current = false;
+    keepView,
+    show: (box) => {
+      keepView();
+      goTo(box);
+    },
+    zoomBy: (levels) => {
+      keepView();
+      camera.current?.zoomBy(levels);
     },
   };
 };

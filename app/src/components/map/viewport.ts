@@ -55,15 +55,19 @@ export const widen = (box: Box, share: number): Box => {
   return [west - across, south - up, east + across, north + up];
 };
 
-export const boxHolding = (places: readonly Position[]): Box => {
+/** Holds a marker's stations, with room for their own markers. */
+export const boxForGroup = (places: readonly Position[]): Box => {
   const [lats, lons] = [
     places.map(({ lat }) => lat),
     places.map(({ lon }) => lon),
   ];
-  return [
-    Math.min(...lons),
-    Math.min(...lats),
-    Math.max(...lons),
-    Math.max(...lats),
-  ];
+  return widen(
+    [
+      Math.min(...lons),
+      Math.min(...lats),
+      Math.max(...lons),
+      Math.max(...lats),
+    ],
+    0.35
+  );
 };

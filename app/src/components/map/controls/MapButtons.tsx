@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { MAP_MARGIN, TARGET } from '@assets/theme';
+import { MAP_MARGIN } from '@assets/theme';
 
 import type { Viewport } from '../viewport';
 import { FloatingButton } from './FloatingButton';
@@ -19,6 +19,7 @@ interface Props {
   onLocate: () => void;
 }
 
+/** Takes the room between the cards above and below, and stands in its lower right corner. */
 export const MapButtons = ({
   viewport,
   onProfile,
@@ -60,10 +61,11 @@ export const MapButtons = ({
 
 const styles = StyleSheet.create({
   buttons: {
-    position: 'absolute',
-    right: 0,
-    bottom: TARGET + 2 * MAP_MARGIN,
+    flex: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
     gap: 8,
+    paddingBottom: MAP_MARGIN,
   },
   row: { flexDirection: 'row', gap: 6 },
 });

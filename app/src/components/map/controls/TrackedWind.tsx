@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@assets/theme';
 import { useCardStyle } from '@components/common/Card';
 import { Tappable } from '@components/common/Tappable';
+import { useTextScale } from '@components/common/useTextScale';
 import { Words } from '@components/common/Words';
 import { TrendLine } from '@components/wind/TrendLine';
 import { WindBadge } from '@components/wind/WindBadge';
@@ -22,6 +23,10 @@ import {
   trendText,
 } from '@utils/windText';
 
+const NAME_LARGEST_SCALE = 1.6;
+/** With less room than this for the name, the wind goes on a line of its own. */
+const NAME_ROOM = 110;
+
 interface Props {
   tracked: Tracked;
   onOpen: (stationId: string) => void;
@@ -34,6 +39,7 @@ export const TrackedWind = ({
   const { t } = useTranslation(['map', 'wind']);
   const palette = usePalette();
   const card = useCardStyle(true);
+  const nameRoom = NAME_ROOM * useTextScale(NAME_LARGEST_SCALE);
   const wind = useStationWind(stationId);
   const { trend, loaded, current } = useHistory(stationId);
   const unit = useWindSelector(selectWindUnit);
@@ -76,8 +82,8 @@ export const TrackedWind = ({
             weight="bold"
             color={palette.title}
             numberOfLines={2}
-            largestScale={1.6}
-            style={styles.name}>
+            largestScale={NAME_LARGEST_SCALE}
+            style={[styles.name, { flexBasis: nameRoom }]}>
             {station.name}
           </Words>
           <WindBadge
@@ -89,7 +95,7 @@ export const TrackedWind = ({
             largestScale={1.3}
           />
         </View>
-        <View style={[styles.row, styles.wrapping]}>
+        <View style={styles.row}>
           <Words color={palette.quiet}>
             {[why, !isFar && distance].filter(Boolean).join(' · ')}
           </Words>
@@ -117,10 +123,10 @@ const styles = StyleSheet.create({
   pill: { paddingHorizontal: 12, paddingVertical: 8, gap: 4 },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: 8,
   },
-  wrapping: { flexWrap: 'wrap' },
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -8,10 +8,15 @@ import { openLocationSettings } from '@device/locationAccess';
 
 interface Props {
   why: 'denied' | 'unavailable';
+  onPick: () => void;
   onClose: () => void;
 }
 
-export const NoPositionSheet = ({ why, onClose }: Props): ReactElement => {
+export const NoPositionSheet = ({
+  why,
+  onPick,
+  onClose,
+}: Props): ReactElement => {
   const { t } = useTranslation('map');
   const openSettings = (): void => {
     onClose();
@@ -26,6 +31,11 @@ export const NoPositionSheet = ({ why, onClose }: Props): ReactElement => {
           onPress={openSettings}
         />
       )}
+      <ActionButton
+        kind="outlined"
+        title={t('location.pinInstead')}
+        onPress={onPick}
+      />
     </SlideUpSheet>
   );
 };
