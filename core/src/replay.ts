@@ -3,7 +3,7 @@ import type { ReplayFrame } from './schemas/replay';
 import type { Reading } from './schemas/wind';
 import { HOUR, MINUTE, toIso } from './time';
 
-export const FRAME_COUNT = 12;
+const FRAME_COUNT = 12;
 const FRAME_STEP = 10 * MINUTE;
 export const REPLAY_SPAN = (FRAME_COUNT - 1) * FRAME_STEP;
 const OLDEST_IN_FRAME = 2 * HOUR;

@@ -54,7 +54,7 @@ export const ship = (file: string, precisionDeg: number): string[] => [
   ...['format=topojson', 'drop-table', 'bbox', `precision=${precisionDeg}`],
 ];
 
-export const readWorkFile = (file: string): string =>
+const readWorkFile = (file: string): string =>
   readFileSync(path.join(WORKSHOP, file), 'utf8');
 
 export const readShapes = <Shape extends Geometry>(

@@ -5,7 +5,7 @@ import { htmlAnswer, jsonAnswer, type StandinAnswer } from './route';
 
 const MEGABYTE_OF_SPACES = Buffer.alloc(1024 * 1024, ' ');
 const OVERSIZED_MEGABYTES = 33;
-export const RATE_LIMITED_SECONDS = 120;
+const RATE_LIMITED_SECONDS = 120;
 
 export const send = (
   response: ServerResponse,

@@ -11,7 +11,6 @@ import { Strip } from '@components/common/Strip';
 import { BandKey } from '@components/map/controls/BandKey';
 import { CoverageNotice } from '@components/map/controls/CoverageNotice';
 import { MapButtons } from '@components/map/controls/MapButtons';
-import { PickHomeNotice } from '@components/map/controls/PickHomeNotice';
 import { RadarNotice } from '@components/map/controls/RadarNotice';
 import { TrackedPill } from '@components/map/controls/TrackedPill';
 import { NoPositionSheet } from '@components/map/sheets/NoPositionSheet';
@@ -40,7 +39,7 @@ export const LiveMapScreen = ({
   navigation,
   route,
 }: ScreenProps<'Map'>): ReactElement => {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation(['map', 'account', 'wind']);
   const dispatch = useWindDispatch();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const { camera, firstBox, returnToRider, keepView, show, zoomBy } =
@@ -94,7 +93,13 @@ export const LiveMapScreen = ({
         style={[styles.overlay, { top, right, bottom, left }]}>
         <View pointerEvents="box-none" style={styles.notices}>
           <TrackedPill onOpen={openStation} onLocate={locate} />
-          {picksHome && <PickHomeNotice onCancel={stopPicking} />}
+          {picksHome && (
+            <Strip
+              glyph="map-marker-question-outline"
+              text={t('account:home.pick')}
+              closer={{ label: t('wind:cancel'), onPress: stopPicking }}
+            />
+          )}
           <OfflineStrip />
           {feedsDown && <Strip glyph="alert-outline" text={t('feedsDown')} />}
           {viewport && (

@@ -10,7 +10,7 @@ import { OfflineStrip } from '@components/common/OfflineStrip';
 import { Trouble } from '@components/common/Trouble';
 import { Waiting } from '@components/common/Waiting';
 import { BandKey } from '@components/map/controls/BandKey';
-import { FloatingButton } from '@components/map/controls/FloatingButton';
+import { ZoomButtons } from '@components/map/controls/ZoomButtons';
 import { RiderDot } from '@components/map/layers/RiderDot';
 import { SourcesSheet } from '@components/map/sheets/SourcesSheet';
 import { MapSurface } from '@components/map/surface/MapSurface';
@@ -35,7 +35,7 @@ export const ReplayScreen = ({
   route,
 }: ScreenProps<'Replay'>): ReactElement => {
   const chosenId = route.params?.stationId;
-  const { t } = useTranslation(['replay', 'map']);
+  const { t } = useTranslation('replay');
   const { top, right, bottom, left } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const { camera, firstBox, keepView, show, zoomBy } = useRiderCamera(
@@ -101,16 +101,7 @@ export const ReplayScreen = ({
         <View
           pointerEvents="box-none"
           style={[styles.buttons, isLow && styles.inRow]}>
-          <FloatingButton
-            glyph="plus"
-            label={t('map:zoomIn')}
-            onPress={() => zoomBy(1)}
-          />
-          <FloatingButton
-            glyph="minus"
-            label={t('map:zoomOut')}
-            onPress={() => zoomBy(-1)}
-          />
+          <ZoomButtons onZoom={zoomBy} />
         </View>
         <View
           pointerEvents="box-none"

@@ -8,7 +8,7 @@ export const LARGEST_SIZE = 300;
 export const LONGEST_LABEL = 30;
 
 /** In lower case, as one item must not have two spellings. */
-export const gearIdSchema = z.uuid().toLowerCase();
+const gearIdSchema = z.uuid().toLowerCase();
 
 const SIZE_RULE = `must be greater than 0 and at most ${LARGEST_SIZE}`;
 

@@ -28,4 +28,3 @@ export const forecastAnswerSchema = z.object({
     .array(forecastPointSchema)
     .describe("Hourly and oldest first, at the model's nearest grid point"),
 });
-export type ForecastAnswer = z.infer<typeof forecastAnswerSchema>;

@@ -6,8 +6,8 @@ import { FEED_IDS, SOURCE_TYPES } from '../sources';
 import { TREND_WORDS } from '../trend';
 
 export const instantSchema = z.iso.datetime();
-export const knotsSchema = z.number().min(0).max(HIGHEST_BELIEVABLE_KT);
-export const directionSchema = z
+const knotsSchema = z.number().min(0).max(HIGHEST_BELIEVABLE_KT);
+const directionSchema = z
   .int()
   .min(0)
   .max(359)
@@ -48,7 +48,6 @@ export const stationsAnswerSchema = z.object({
   stations: z.array(reportingStationSchema),
   demo: z.literal(true).optional().describe('Present when the wind is made up'),
 });
-export type StationsAnswer = z.infer<typeof stationsAnswerSchema>;
 
 export const stationAnswerSchema = reportingStationSchema.extend({
   staleAt: instantSchema.describe(
@@ -56,7 +55,6 @@ export const stationAnswerSchema = reportingStationSchema.extend({
   ),
   demo: stationsAnswerSchema.shape.demo,
 });
-export type StationAnswer = z.infer<typeof stationAnswerSchema>;
 
 export const readingsAnswerSchema = z.object({
   readings: z.array(readingSchema).describe('Oldest first'),
@@ -77,7 +75,6 @@ export type FeedHealth = z.infer<typeof feedHealthSchema>;
 export const healthAnswerSchema = z.object({
   feeds: z.array(feedHealthSchema),
 });
-export type HealthAnswer = z.infer<typeof healthAnswerSchema>;
 
 export const errorAnswerSchema = z.object({
   error: z.string(),

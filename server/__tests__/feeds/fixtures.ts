@@ -25,7 +25,7 @@ export const meteofranceRow = (changes = {}) => ({
 export const dmiCollection = (features, timeStamp = '2026-07-14T12:05:00Z') =>
   JSON.stringify({ type: 'FeatureCollection', features, timeStamp });
 
-export const dmiFeature = (properties, coordinates = [8.14, 56.01]) => ({
+const dmiFeature = (properties, coordinates = [8.14, 56.01]) => ({
   type: 'Feature',
   geometry: coordinates && { type: 'Point', coordinates },
   properties: { stationId: '06900', ...properties },

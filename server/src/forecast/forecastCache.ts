@@ -20,7 +20,7 @@ import { PacedQueue } from './pacedQueue';
 export const RENEW_AFTER = 3 * HOUR;
 export const FAILURE_KEPT_FOR = 30 * SECOND;
 /** Less than the app's timeout. The request goes on, so that the app's next try finds its answer. */
-export const LONGEST_WAIT = 7 * SECOND;
+const LONGEST_WAIT = 7 * SECOND;
 /** On each side of the replay's window: the hours around its ends, and time for the app's frames to differ. */
 const MARGIN = 2 * HOUR;
 const MOST_PLACES = 1000;

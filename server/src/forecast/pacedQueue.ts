@@ -4,7 +4,7 @@ import PQueue from 'p-queue';
 import { rest } from '../feeds/waiting';
 import { UpstreamError } from '../upstream/failure';
 
-export const SPACING = 1.5 * SECOND;
+const SPACING = 1.5 * SECOND;
 export const MOST_QUEUED = 20;
 const MOST_TRIES = 3;
 const LONGEST_BACK_OFF = MINUTE;

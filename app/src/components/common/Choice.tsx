@@ -6,7 +6,7 @@ import { CARD_PADDING, TARGET, usePalette } from '@assets/theme';
 import { Tappable } from './Tappable';
 import { Words } from './Words';
 
-interface Props<Value extends string> {
+export interface ChoiceProps<Value extends string> {
   label: string;
   values: readonly Value[];
   chosen: Value;
@@ -21,7 +21,7 @@ export const Choice = <Value extends string>({
   chosen,
   titleOf,
   onChoose,
-}: Props<Value>): ReactElement => {
+}: ChoiceProps<Value>): ReactElement => {
   const palette = usePalette();
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>

@@ -5,23 +5,25 @@ import type { GlyphName } from '@assets/glyphs';
 import { CORNER, usePalette } from '@assets/theme';
 
 import { Glyph } from './Glyph';
+import { GlyphButton } from './GlyphButton';
 import { Words } from './Words';
 
-/** A line of text that must not be missed. */
-export const Strip = ({
-  glyph,
-  text,
-}: {
+interface Props {
   glyph: GlyphName;
   text: string;
-}): ReactElement => {
+  closer?: { label: string; onPress: () => void };
+}
+
+/** A line of text that must not be missed. */
+export const Strip = ({ glyph, text, closer }: Props): ReactElement => {
   const { notice, onNotice } = usePalette();
   return (
-    <View role="alert" style={[styles.strip, { backgroundColor: notice }]}>
+    <View style={[styles.strip, { backgroundColor: notice }]}>
       <Glyph name={glyph} size={18} color={onNotice} />
-      <Words weight="medium" color={onNotice} style={styles.text}>
+      <Words role="alert" weight="medium" color={onNotice} style={styles.text}>
         {text}
       </Words>
+      {closer && <GlyphButton glyph="close" color={onNotice} {...closer} />}
     </View>
   );
 };
@@ -30,10 +32,8 @@ const styles = StyleSheet.create({
   strip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: 12,
-    paddingVertical: 8,
+    paddingLeft: 12,
     borderRadius: CORNER,
   },
-  text: { flexShrink: 1 },
+  text: { flex: 1, padding: 8 },
 });

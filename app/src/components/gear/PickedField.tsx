@@ -4,18 +4,11 @@ import { Dropdown } from 'react-native-element-dropdown';
 
 import { usePalette } from '@assets/theme';
 import { useCardStyle } from '@components/common/Card';
+import type { ChoiceProps } from '@components/common/Choice';
 import { Glyph } from '@components/common/Glyph';
 import { Words } from '@components/common/Words';
 
 import { FormField, useFieldLook } from './FormField';
-
-interface Props<Value extends string> {
-  label: string;
-  values: readonly Value[];
-  chosen: Value;
-  titleOf: (value: Value) => string;
-  onChoose: (value: Value) => void;
-}
 
 export const PickedField = <Value extends string>({
   label,
@@ -23,7 +16,7 @@ export const PickedField = <Value extends string>({
   chosen,
   titleOf,
   onChoose,
-}: Props<Value>): ReactElement => {
+}: ChoiceProps<Value>): ReactElement => {
   const { screen } = usePalette();
   const { box, type } = useFieldLook(false);
   const list = useCardStyle(true);

@@ -8,6 +8,7 @@ import type { Viewport } from '../viewport';
 import { FloatingButton } from './FloatingButton';
 import { RadarToggle } from './RadarToggle';
 import { ReplayToggle } from './ReplayToggle';
+import { ZoomButtons } from './ZoomButtons';
 
 /** In a lower window, a column of six would reach the pill and its notices. */
 const COLUMN_HEIGHT = 620;
@@ -40,16 +41,7 @@ export const MapButtons = ({
         label={t('account:profile')}
         onPress={onProfile}
       />
-      <FloatingButton
-        glyph="plus"
-        label={t('zoomIn')}
-        onPress={() => onZoom(1)}
-      />
-      <FloatingButton
-        glyph="minus"
-        label={t('zoomOut')}
-        onPress={() => onZoom(-1)}
-      />
+      <ZoomButtons onZoom={onZoom} />
       <FloatingButton
         glyph="crosshairs-gps"
         label={t('locate')}

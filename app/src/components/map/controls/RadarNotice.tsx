@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CORNER, usePalette } from '@assets/theme';
+import { usePalette } from '@assets/theme';
 import { Card } from '@components/common/Card';
-import { Glyph } from '@components/common/Glyph';
-import { GlyphButton } from '@components/common/GlyphButton';
+import { Strip } from '@components/common/Strip';
 import { Words } from '@components/common/Words';
 import { selectNow } from '@store/connection/selectors';
 import { useWindDispatch, useWindSelector } from '@store/hooks';
@@ -41,38 +40,26 @@ const PictureLine = ({ id, at }: PictureName): ReactElement => {
   );
 };
 
-/** The toggle is hidden meanwhile, so the message carries the way to switch the radar off. */
-const Unavailable = (): ReactElement => {
-  const { t } = useTranslation('radar');
-  const dispatch = useWindDispatch();
-  const { notice, onNotice } = usePalette();
-  return (
-    <View style={[styles.unavailable, { backgroundColor: notice }]}>
-      <Glyph name="weather-pouring" size={18} color={onNotice} />
-      <Words
-        role="alert"
-        weight="medium"
-        color={onNotice}
-        style={styles.message}>
-        {t('unavailable')}
-      </Words>
-      <GlyphButton
-        glyph="close"
-        label={t('switchOff')}
-        color={onNotice}
-        onPress={() => dispatch(radarSwitchedOff())}
-      />
-    </View>
-  );
-};
-
 export const RadarNotice = (): ReactElement | null => {
   const { t } = useTranslation('radar');
+  const dispatch = useWindDispatch();
   const isOn = useWindSelector(selectRadarOn);
   const isAvailable = useWindSelector(selectRadarAvailable);
   const pictures = useWindSelector(selectShownPictures);
   if (!isOn) return null;
-  if (!isAvailable) return <Unavailable />;
+  // The toggle is hidden meanwhile, so the message carries the way to switch the radar off.
+  if (!isAvailable) {
+    return (
+      <Strip
+        glyph="weather-pouring"
+        text={t('unavailable')}
+        closer={{
+          label: t('switchOff'),
+          onPress: () => dispatch(radarSwitchedOff()),
+        }}
+      />
+    );
+  }
   return (
     <Card floating testID="radar-card" pointerEvents="none" style={styles.card}>
       {pictures.map((picture) => (
@@ -98,12 +85,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 8,
   },
-  unavailable: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingLeft: 12,
-    borderRadius: CORNER,
-  },
-  message: { flex: 1, paddingVertical: 8 },
 });
