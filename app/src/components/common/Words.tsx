@@ -22,7 +22,6 @@ export const Words = ({
   color,
   largestScale,
   style,
-  children,
   ...text
 }: WordsProps): ReactElement => {
   const palette = usePalette();
@@ -36,8 +35,8 @@ export const Words = ({
     color: color ?? palette.text,
   };
   return (
-    <Text allowFontScaling={false} style={[type, style]} {...text}>
-      <WithinWords value>{children}</WithinWords>
-    </Text>
+    <WithinWords value>
+      <Text allowFontScaling={false} style={[type, style]} {...text} />
+    </WithinWords>
   );
 };
