@@ -70,7 +70,9 @@ it('forgets old readings, and still answers for a station that fell silent', asy
 it('says where it is, and how to get the Météo-France key when it has none', async () => {
   const without = await startServer();
   expect(without.lines[0]).toContain(without.url);
-  expect(without.lines[1]).toMatch(/portail-api.*METEOFRANCE_API_KEY/);
+  expect(without.lines[1]).toMatch(
+    /portail-api.*Package Observations.*DPRadar.*METEOFRANCE_API_KEY/
+  );
   const keyed = await startServer({ METEOFRANCE_API_KEY: 'secret' });
   expect((await keyed.feeds()).access.meteofranceApiKey).toBe('secret');
   expect(keyed.lines.join()).not.toMatch(/secret|METEOFRANCE/);

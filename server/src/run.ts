@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 
 import { buildApi } from './api';
+import { HOW_TO_GET_KEY } from './feeds/meteofranceKey';
 import { pollFeeds } from './feeds/polling';
 import { listen, stopListening } from './http/listen';
 import { consoleLog, type Log } from './log';
@@ -62,7 +63,7 @@ export const runServer = async (
     log(`Live Wind Map is at ${url}${demo ? ', with made-up demo data' : ''}`);
     if (!settings.METEOFRANCE_API_KEY) {
       log(
-        'Météo-France is off, so France has only its community stations. For a free key, subscribe to "Package Observations" v2 at https://portail-api.meteofrance.fr and set METEOFRANCE_API_KEY.'
+        `Météo-France is off, so France has only its community stations and no radar. Its key is free: ${HOW_TO_GET_KEY}.`
       );
     }
     flowing = run(poll);

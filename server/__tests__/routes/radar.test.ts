@@ -104,6 +104,23 @@ test('a missing key and a hanging service leave the third alone', async () => {
   ]);
 });
 
+test('tells the operator once what to do about a key without the radar subscription', async () => {
+  const service = await listenOnLoopback((_, response) => {
+    response.writeHead(403).end('{"code":"900908"}');
+  });
+  onTestFinished(service.close);
+  const { json, lines } = await startRadar({ METEOFRANCE_URL: service.origin });
+  for (const time of [NOW, NOW + MINUTE]) {
+    vi.setSystemTime(time);
+    expect(await json('/radar?area=meteofrance')).toEqual({ areas: [] });
+  }
+  expect(lines.filter((line) => line.includes('radar'))).toEqual([
+    expect.stringMatching(
+      /403.*portail-api.*DPRadar.*new API Key.*METEOFRANCE_API_KEY/
+    ),
+  ]);
+});
+
 test('follows no redirect', async () => {
   const asked: unknown[] = [];
   const service = await listenOnLoopback((request, response) => {

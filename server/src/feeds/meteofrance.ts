@@ -11,6 +11,7 @@ import {
   type FeedContext,
   type FeedReader,
 } from './feed';
+import { explainRefusedKey } from './meteofranceKey';
 import { tidyFrenchName } from './parsing/frenchNames';
 import { batchOf, goodRows, type StationReport } from './parsing/rows';
 import {
@@ -137,13 +138,7 @@ const open = ({ upstream, access, take }: FeedContext): FeedReader => {
   const ask = (path: string, query?: Record<string, string>): Promise<string> =>
     upstream
       .text({ path: API + path, query, credentials }, 'latin1')
-      .catch((error: UpstreamError) => {
-        if (error.status !== 401 && error.status !== 403) throw error;
-        throw new UpstreamError(
-          `${error.message}: METEOFRANCE_API_KEY must be an API key subscribed to "Package Observations" v2`,
-          error.status
-        );
-      });
+      .catch(explainRefusedKey);
   const stationList = refreshedDaily(async () =>
     parseMeteofranceList(await ask('/liste-stations'))
   );

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { explainRefusedKey } from '../../feeds/meteofranceKey';
 import { goodRows } from '../../feeds/parsing/rows';
 import { isoInstant } from '../../feeds/parsing/values';
 import { readJson } from '../../upstream/answers';
@@ -14,14 +15,6 @@ const productSchema = z.object({
   validity_time: isoInstant,
 });
 
-const explainRefusal = (error: UpstreamError): never => {
-  if (error.status !== 401 && error.status !== 403) throw error;
-  throw new UpstreamError(
-    `${error.message}: METEOFRANCE_API_KEY must be an API key made after subscribing to the radar API (DPRadar)`,
-    error.status
-  );
-};
-
 /** Only the newest picture is served. The catalogue's links lack the version, so they are never followed. */
 export const meteofranceRadar: RadarSource = async (
   upstream,
@@ -31,18 +24,20 @@ export const meteofranceRadar: RadarSource = async (
     throw new UpstreamError('METEOFRANCE_API_KEY is not set');
   const credentials = { apikey: meteofranceApiKey };
   const { links } = readJson(
-    await upstream.text({ path: MOSAIC, credentials }).catch(explainRefusal),
+    await upstream.text({ path: MOSAIC, credentials }).catch(explainRefusedKey),
     catalogueSchema
   );
   return goodRows(links, productSchema).map((product) => ({
     listedAt: product.validity_time,
     download: async () => ({
       format: 'odim',
-      bytes: await upstream.bytes({
-        path: `${MOSAIC}/produit`,
-        query: { maille: '500' },
-        credentials,
-      }),
+      bytes: await upstream
+        .bytes({
+          path: `${MOSAIC}/produit`,
+          query: { maille: '500' },
+          credentials,
+        })
+        .catch(explainRefusedKey),
       measures: 'fiveMinuteRain',
       cornerAt: 'edge',
     }),
