@@ -9,6 +9,10 @@ export const selectRiderPosition = (state: WindState): Position | null =>
 export const selectLocating = (state: WindState): Locating =>
   state.rider.locating;
 
+/** Null while the position is only a saved one. */
+export const selectFoundPosition = (state: WindState): Position | null =>
+  selectLocating(state) === 'found' ? state.rider.position : null;
+
 export const selectDistanceKm = (
   state: WindState,
   place: Position

@@ -1,4 +1,4 @@
-import type { ReportingStation } from '@livewind/core';
+import type { Position, ReportingStation } from '@livewind/core';
 import fc from 'fast-check';
 
 import { placeMarkers } from '@components/map/layers/placeMarkers';
@@ -6,13 +6,15 @@ import {
   groupsInView,
   indexStations,
 } from '@components/map/layers/stationGroups';
+import { toMapPoint } from '@components/map/viewport';
 
 import { NOON, stationAt } from '../../../doubles/coast';
 
 const markersOf = (
   stations: ReportingStation[],
   zoom: number,
-  trackedId?: string
+  trackedId?: string,
+  rider?: Position
 ) =>
   placeMarkers({
     groups: groupsInView(indexStations(stations), {
@@ -23,6 +25,7 @@ const markersOf = (
       stations.map(({ id, latest }) => [id, latest])
     ),
     trackedId,
+    rider,
     now: NOON,
     zoom,
     room: { width: 78, height: 44 },
@@ -100,3 +103,16 @@ it('puts every station in exactly one marker, led by its windiest live one, and 
     { seed: 20270106, numRuns: 200 }
   );
 });
+
+it.each([5, 9, 12])(
+  "keeps every marker off the rider's dot at zoom %d",
+  (zoom) => {
+    const markers = markersOf([LIGHT, FRESH, OLD_GALE], zoom, LIGHT.id, LIGHT);
+    const gaps = markers.map(({ station, lat }) =>
+      Math.abs(
+        toMapPoint({ ...station, lat }, zoom).y - toMapPoint(LIGHT, zoom).y
+      )
+    );
+    expect(Math.min(...gaps)).toBeCloseTo(28);
+  }
+);

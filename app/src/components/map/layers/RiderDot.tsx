@@ -4,16 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { MARKER_OUTLINE, usePalette } from '@assets/theme';
 import { useWindSelector } from '@store/hooks';
-import { selectLocating, selectRiderPosition } from '@store/rider/selectors';
+import { selectFoundPosition } from '@store/rider/selectors';
 
 import { MapPin } from '../surface/MapPin';
 
 export const RiderDot = (): ReactElement | null => {
   const { t } = useTranslation('map');
   const { action } = usePalette();
-  const position = useWindSelector(selectRiderPosition);
-  const isFound = useWindSelector(selectLocating) === 'found';
-  if (!position || !isFound) return null;
+  const position = useWindSelector(selectFoundPosition);
+  if (!position) return null;
   return (
     <MapPin {...position} layer={0} label={t('you')} look={action}>
       <View style={[styles.dot, { backgroundColor: action }]} />

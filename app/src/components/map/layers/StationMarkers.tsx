@@ -1,4 +1,4 @@
-import type { Reading } from '@livewind/core';
+import type { Position, Reading } from '@livewind/core';
 import { createSelector } from '@reduxjs/toolkit';
 import {
   type ReactElement,
@@ -32,6 +32,8 @@ interface Props {
   frameAt?: number;
   offline: boolean;
   trackedId: string | undefined;
+  /** Markers keep clear of the dot that is drawn here. */
+  rider?: Position | null;
   /** Gets the stations that the pressed marker stands for. */
   onPress: (members: KnownStation[]) => void;
 }
@@ -44,6 +46,7 @@ export const StationMarkers = ({
   frameAt,
   offline,
   trackedId,
+  rider,
   onPress,
 }: Props): ReactElement => {
   const index = useWindSelector(selectStationIndex);
@@ -64,6 +67,7 @@ export const StationMarkers = ({
     groups,
     readings,
     trackedId,
+    rider,
     now: frameAt ?? now,
     zoom,
     room,

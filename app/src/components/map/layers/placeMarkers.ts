@@ -1,4 +1,4 @@
-import { isLive, type Reading, timeOf } from '@livewind/core';
+import { isLive, type Position, type Reading, timeOf } from '@livewind/core';
 
 import type { KnownStation } from '@network/wind';
 
@@ -19,6 +19,8 @@ export interface MarkerScene {
   groups: readonly KnownStation[][];
   readings: Readonly<Record<string, Reading | undefined>>;
   trackedId: string | undefined;
+  /** Where the rider's dot is drawn, if it is. */
+  rider?: Position | null;
   now: number;
   zoom: number;
   /** The room that a marker takes. */
@@ -29,6 +31,9 @@ type Contender = Omit<PlacedMarker, 'lat'> & { live: boolean };
 
 /** Rows tried, in marker heights, when a marker's own place is taken. */
 const STEPS_ASIDE = [0, 1, -1, 2, -2, 3, -3];
+
+/** A marker's room has a margin of its own, so this much more frees the whole dot. */
+const DOT_CLEARANCE = 6;
 
 /** The windiest live reading leads; among stale ones, the newest. */
 const byPrecedence = (a: Contender, b: Contender): number =>
@@ -69,11 +74,17 @@ const contendersOf = ({
 };
 
 /**
- * Decides the markers, so that none covers another. Zoomed out, a marker joins the windier one in its way. The
- * tracked station joins nothing and takes in nothing; beside it, and when zoomed in, markers step aside.
+ * Decides the markers, so that none covers another or the rider's dot. Zoomed out, a marker joins the windier one in
+ * its way. The tracked station joins nothing and takes in nothing; beside it, and when zoomed in, markers step aside.
  */
 export const placeMarkers = (scene: MarkerScene): PlacedMarker[] => {
-  const { trackedId, zoom, room } = scene;
+  const { trackedId, rider, zoom, room } = scene;
+  const dot = rider && toMapPoint(rider, zoom);
+  const clearOfDot = (x: number, y: number): number => {
+    const reach = room.height / 2 + DOT_CLEARANCE;
+    if (!dot || Math.abs(x - dot.x) >= room.width / 2) return y;
+    return y > dot.y ? Math.max(y, dot.y + reach) : Math.min(y, dot.y - reach);
+  };
   const placed: (PlacedMarker & MapPoint)[] = [];
   const inTheWayAt = (x: number, y: number): typeof placed =>
     placed.filter(
@@ -88,16 +99,16 @@ export const placeMarkers = (scene: MarkerScene): PlacedMarker[] => {
 
   for (const { station, reading, members } of contendersOf(scene)) {
     const { x, y: ownY } = toMapPoint(station, zoom);
-    const [obstacle] = inTheWayAt(x, ownY);
+    const [obstacle] = inTheWayAt(x, clearOfDot(x, ownY));
     const away = obstacle && ownY < obstacle.y ? -room.height : room.height;
     const rows = STEPS_ASIDE.map((step) =>
-      step === 0 || !obstacle ? ownY : obstacle.y + step * away
+      clearOfDot(x, step === 0 || !obstacle ? ownY : obstacle.y + step * away)
     );
     const y =
       rows.find(
         (row) =>
           inTheWayAt(x, row).length === 0 || hostAmong(inTheWayAt(x, row))
-      ) ?? ownY;
+      ) ?? rows[0];
     const host = hostAmong(inTheWayAt(x, y));
     if (host) host.members.push(...members);
     else
