@@ -1,4 +1,4 @@
-import type { Reading } from '@livewind/core';
+import type { FeedHealth, Reading } from '@livewind/core';
 import { AxiosError } from 'axios';
 
 import { serverClient } from '@network/client';
@@ -12,6 +12,7 @@ export const startWindServer = () => {
     earlier: [] as Reading[],
     demo: undefined as true | undefined,
     reachable: true,
+    feedState: 'ok' as FeedHealth['state'],
     /** The server's time minus the phone's. */
     clockLead: 0,
     /** How long an answer, once made, is on its way. */
@@ -22,7 +23,7 @@ export const startWindServer = () => {
   const answerTo = (path: string) => {
     const { stations, earlier, demo } = server;
     if (path === '/stations') return { stations, demo };
-    if (path === '/health') return { feeds: [{ state: 'ok' }] };
+    if (path === '/health') return { feeds: [{ state: server.feedState }] };
     const readings = [
       ...earlier,
       ...stations.map(({ latest }) => latest),

@@ -94,6 +94,31 @@ describe('on opening', () => {
     expect(pill().getByText('Kastrup')).toBeOnTheScreen();
   });
 
+  it('says within seconds that the starting feeds have failed, and that they are back', async () => {
+    server.stations = [{ ...KASTRUP, latest: readingOf(KASTRUP.id, 18, 90) }];
+    server.feedState = 'starting';
+    await openApp();
+    server.feedState = 'failing';
+    await pass(3 * SECOND);
+    expect(screen.getByText(/^The weather services/)).toBeOnTheScreen();
+    server.stations = [KASTRUP];
+    act(() => openStreams()[0].send('readings', [KASTRUP.latest]));
+    await pass(SECOND);
+    expect(screen.queryByText(/^The weather services/)).toBeNull();
+  });
+
+  it('does not lay a late word on location over another screen', async () => {
+    jest.mocked(Geolocation.watchPosition).mockReturnValue(1);
+    await openApp();
+    fireEvent.press(screen.getByTestId('tracked-pill'));
+    fireEvent.press(screen.getByRole('button', { name: 'Profile' }));
+    await pass(SECOND);
+    await pass(10 * SECOND);
+    expect(
+      screen.queryByText(/^Pin a spot instead/, { hidden: true })
+    ).toBeNull();
+  });
+
   it('labels made-up wind', async () => {
     server.demo = true;
     await openApp();

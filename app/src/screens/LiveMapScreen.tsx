@@ -73,8 +73,10 @@ export const LiveMapScreen = ({
   const locate = async (): Promise<void> => {
     returnToRider();
     const outcome = await dispatch(askForLocation());
+    // The outcome can take seconds, by when the rider may be reading something else.
+    if (!navigation.isFocused()) return;
     if (outcome === 'denied' || outcome === 'unavailable')
-      setSheet({ kind: outcome });
+      setSheet((open) => open ?? { kind: outcome });
   };
 
   return (

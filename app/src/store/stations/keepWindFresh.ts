@@ -1,21 +1,25 @@
-import { isActive, MINUTE, type Reading } from '@livewind/core';
+import { isActive, MINUTE, type Reading, SECOND } from '@livewind/core';
 
 import { watchConnectivity } from '@device/connectivity';
 import type { Stop } from '@device/foreground';
 import { followReadings } from '@network/readingStream';
 
-import { selectNow } from '../connection/selectors';
+import { selectFeedsDown, selectNow } from '../connection/selectors';
 import { connectivityChanged } from '../connection/slice';
 import type { WindThunk } from '../index';
 import { readingsArrived } from '../windEvents';
 import { refreshStations } from './refreshStations';
 import { selectStationsById } from './selectors';
 
+/** The stream tells of a feed's readings, but not of its failure. */
+const ASK_AFTER_FEEDS_EVERY = 3 * SECOND;
+
 /** The poll and the stream. The poll alone decides whether the app is online. */
 export const keepWindFresh = (): WindThunk<Stop> => (dispatch, getState) => {
   const requests = new AbortController();
   let fetching = false;
   let wantedAgain = false;
+  let nextAsking: ReturnType<typeof setTimeout>;
 
   // One request at a time, so that station lists cannot arrive out of order.
   const refresh = async (): Promise<void> => {
@@ -24,7 +28,9 @@ export const keepWindFresh = (): WindThunk<Stop> => (dispatch, getState) => {
     fetching = true;
     while (wantedAgain && !requests.signal.aborted) {
       wantedAgain = false;
-      await dispatch(refreshStations(requests.signal));
+      clearTimeout(nextAsking);
+      const { awaitsFeeds } = await dispatch(refreshStations(requests.signal));
+      if (awaitsFeeds) nextAsking = setTimeout(refresh, ASK_AFTER_FEEDS_EVERY);
     }
     fetching = false;
   };
@@ -38,7 +44,8 @@ export const keepWindFresh = (): WindThunk<Stop> => (dispatch, getState) => {
       onOpen: refresh,
       onReadings: (readings) => {
         dispatch(readingsArrived(readings));
-        if (readings.some(bringsNewStation)) void refresh();
+        if (selectFeedsDown(getState()) || readings.some(bringsNewStation))
+          void refresh();
       },
     });
 
@@ -57,6 +64,7 @@ export const keepWindFresh = (): WindThunk<Stop> => (dispatch, getState) => {
   return () => {
     requests.abort();
     clearInterval(poll);
+    clearTimeout(nextAsking);
     closeStream();
     stopWatching();
   };

@@ -7,8 +7,9 @@ import type { WindThunk } from '../index';
 import { serverSwapped, stationsAnswered } from '../windEvents';
 import { selectIsDemo } from './selectors';
 
+/** `awaitsFeeds`: nothing is live, and a feed has yet to give its first answer. */
 export const refreshStations =
-  (signal: AbortSignal): WindThunk<Promise<void>> =>
+  (signal: AbortSignal): WindThunk<Promise<{ awaitsFeeds: boolean }>> =>
   async (dispatch, getState) => {
     try {
       const { stations, demo = false, clock } = await fetchAllStations(signal);
@@ -18,12 +19,11 @@ export const refreshStations =
       const anyLive = stations.some(({ latest }) =>
         isLive(latest, clock.serverTime)
       );
-      dispatch(
-        feedsChecked({
-          down: !anyLive && areFeedsDown(await fetchFeedStates(signal)),
-        })
-      );
+      const feeds = anyLive ? [] : await fetchFeedStates(signal);
+      dispatch(feedsChecked({ down: !anyLive && areFeedsDown(feeds) }));
+      return { awaitsFeeds: feeds.some(({ state }) => state === 'starting') };
     } catch {
       if (!signal.aborted) dispatch(fetchFailed());
+      return { awaitsFeeds: false };
     }
   };
