@@ -15,6 +15,7 @@ import { preferencesReducer } from './preferences/slice';
 import { radarReducer } from './radar/slice';
 import { replayReducer } from './replay/slice';
 import { riderReducer } from './rider/slice';
+import { followOtherTabs } from './session/followOtherTabs';
 import { restoreSession } from './session/restoreSession';
 import { sessionReducer } from './session/slice';
 import { stationsReducer } from './stations/slice';
@@ -60,6 +61,7 @@ export const createStore = (): Stores => {
   const persistor = persistStore(store, null, () => {
     rememberClosest(store);
     void store.dispatch(restoreSession());
+    store.dispatch(followOtherTabs());
   });
   return { store, persistor };
 };

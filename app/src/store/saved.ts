@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Reducer } from '@reduxjs/toolkit';
 import {
   createMigrate,
+  getStoredState,
   type MigrationManifest,
   type PersistedState,
   persistReducer,
@@ -36,3 +37,13 @@ export const savedAs = <Slice>(
     reducer
   ) as unknown as Reducer<Slice>;
 };
+
+/** What is saved now, which in a browser may be another tab's work. Undefined when it is missing or damaged. */
+export const readSaved = <Schema extends z.ZodObject>(
+  key: string,
+  schema: Schema
+): Promise<z.infer<Schema> | undefined> =>
+  getStoredState({ key, storage: AsyncStorage }).then(
+    (stored) => schema.safeParse(stored).data,
+    () => undefined
+  );

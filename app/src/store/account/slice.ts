@@ -1,15 +1,18 @@
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { signedIn, signedOut } from '../accountEvents';
+import { changedInOtherTab, signedIn, signedOut } from '../accountEvents';
 import { gearReducer, gearSchema } from '../gear/slice';
-import { savedAs } from '../saved';
+import { readSaved, savedAs } from '../saved';
 import { profileReducer, profileSchema } from './profile';
 
+export const ACCOUNT_KEY = 'account';
 const schema = z.object({ profile: profileSchema, gear: gearSchema });
+export type Account = z.infer<typeof schema>;
 const parts = combineReducers({ profile: profileReducer, gear: gearReducer });
 
-const forOneUser: Reducer<z.infer<typeof schema>> = (state, action) => {
+const forOneUser: Reducer<Account> = (state, action) => {
+  if (changedInOtherTab.match(action)) return action.payload.account;
   const changesHands =
     signedOut.match(action) ||
     (signedIn.match(action) &&
@@ -18,4 +21,10 @@ const forOneUser: Reducer<z.infer<typeof schema>> = (state, action) => {
 };
 
 /** All that belongs to a user is saved under one key, so that a crash cannot leave a mix of two. */
-export const accountReducer = savedAs('account', forOneUser, { schema });
+export const accountReducer = savedAs(ACCOUNT_KEY, forOneUser, { schema });
+
+export const readSavedAccount = (): Promise<Account | undefined> =>
+  readSaved(ACCOUNT_KEY, schema);
+
+export const isSameAccount = (a: Account, b: Account): boolean =>
+  JSON.stringify(schema.parse(a)) === JSON.stringify(schema.parse(b));

@@ -1,6 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { sessionLapsed, signedIn, signedOut } from '../accountEvents';
+import {
+  changedInOtherTab,
+  sessionLapsed,
+  signedIn,
+  signedOut,
+} from '../accountEvents';
 import { gearAnswered } from '../gear/slice';
 
 /** Never saved: between launches, the token is in the keychain alone. */
@@ -53,6 +58,9 @@ const slice = createSlice({
       .addCase(sessionLapsed, (state, { payload }) => {
         state.token = null;
         state.refused = payload.refused;
+      })
+      .addCase(changedInOtherTab, (state, { payload }) => {
+        state.token = payload.token;
       })
       .addCase(gearAnswered, (state) => {
         state.wantsGear = false;
