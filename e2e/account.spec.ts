@@ -154,3 +154,62 @@ test('a server with no provider says so, and loads no script', async ({
   await expect(page.locator('script[src^="https:"]')).toHaveCount(0);
   await bare.close();
 });
+
+test('a double tap signs in once, pins once and deletes no account', async ({
+  page,
+}) => {
+  const asked: string[] = [];
+  page.on('request', (request) => asked.push(new URL(request.url()).pathname));
+  const tapTwice = (name: string) =>
+    buttonOf(page, name).evaluate(async (button: HTMLElement) => {
+      button.click();
+      await new Promise((rendered) => setTimeout(rendered));
+      button.click();
+    });
+  await page.clock.install();
+  await serveProviderScripts(page);
+  await page.goto('/sign-in');
+  await tapTwice('Sign in with Apple');
+  await pillOf(page).tap();
+  await expect(buttonOf(page, 'Pin as home')).toBeVisible();
+  await page.clock.setFixedTime(Date.now());
+  await tapTwice('Pin as home');
+  await expect(buttonOf(page, 'Unpin home')).toBeVisible();
+  expect(asked.filter((path) => path === '/auth/session')).toHaveLength(1);
+
+  await page.goto('/profile');
+  await expect(buttonOf(page, 'Delete account')).toBeVisible();
+  await page.clock.pauseAt(Date.now() + MINUTE);
+  await buttonOf(page, 'Delete account').dispatchEvent('click');
+  await expect(buttonOf(page, 'Delete for good')).toBeDisabled();
+});
+
+test('two tabs share offline edits, a sign-out and the next account', async ({
+  page,
+  context,
+}) => {
+  await page.goto('/profile');
+  await signInOnProfile(page);
+  await openGear(page);
+  await expect(page.getByText('No sizes yet')).toBeVisible();
+  await context.route(/\/(me\b|auth\/session)/, (route) => route.abort());
+  const other = await context.newPage();
+  await other.goto('/gear');
+
+  await addGear(page, { size: 7, label: 'Storm kite' });
+  await addGear(other, { size: 12 });
+  await expect(gearRowsOf(other)).toHaveCount(2);
+  await expect(gearRowsOf(page)).toHaveCount(2);
+
+  await goBack(page);
+  await buttonOf(page, 'Sign out').tap();
+  await buttonOf(page, 'Sign out anyway').tap();
+  await expect(buttonOf(other, 'Sign in')).toBeVisible();
+  await expect
+    .poll(() => savedOn(other))
+    .not.toMatch(/Storm kite|example\.org|token/);
+
+  await context.unroute(/\/(me\b|auth\/session)/);
+  await signInOnProfile(page, 'Apple');
+  await expect(other.getByText('No sizes yet')).toBeVisible();
+});

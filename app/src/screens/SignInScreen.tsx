@@ -1,4 +1,10 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import {
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -38,15 +44,19 @@ export const SignInScreen = ({
     if (isSignedIn) leave();
   }, [isSignedIn]);
 
-  // The buttons stay usable while a provider is asked, as a popup that is lost from sight never answers.
+  // The buttons stay usable while a provider is asked, as a popup that is lost from sight never answers. So two
+  // may answer, and only the first counts.
+  const hasProof = useRef(false);
   const attempt = async (ask: AskProvider): Promise<void> => {
-    if (progress === 'checking') return;
+    if (hasProof.current) return;
     setProgress('ready');
     const proof = await ask().catch(() => 'provider' as const);
-    if (proof === null) return;
+    if (proof === null || hasProof.current) return;
     if (proof === 'provider') return setProgress(proof);
+    hasProof.current = true;
     setProgress('checking');
     const fault = await dispatch(signIn(proof));
+    hasProof.current = !fault;
     if (fault) setProgress(fault);
     else if (route.params?.pin) dispatch(chooseHome(route.params.pin));
   };

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ComponentProps, ReactElement } from 'react';
+import { type ComponentProps, type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@components/common/ActionButton';
+import { DOUBLE_TAP_MS } from '@components/common/doubleTap';
 import type { WindNavigation } from '@navigators/routes';
 import { selectUser } from '@store/account/selectors';
 import { chooseHome } from '@store/account/syncAccount';
@@ -25,8 +26,11 @@ export const PinButton = ({
   const navigation = useNavigation<WindNavigation>();
   const user = useWindSelector(selectUser);
   const isHome = useWindSelector(selectHomeStationId) === stationId;
+  const chosenAt = useRef(0);
 
   const choose = (): void => {
+    if (Math.abs(Date.now() - chosenAt.current) < DOUBLE_TAP_MS) return;
+    chosenAt.current = Date.now();
     onChosen?.();
     if (isHome) dispatch(chooseHome(null));
     else if (user) dispatch(chooseHome(stationId));

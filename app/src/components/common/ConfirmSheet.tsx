@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from './ActionButton';
+import { DOUBLE_TAP_MS } from './doubleTap';
 import { SlideUpSheet } from './SlideUpSheet';
 import { Words } from './Words';
 
@@ -26,6 +27,12 @@ export const ConfirmSheet = ({
   children,
 }: Props): ReactElement => {
   const { t } = useTranslation();
+  // The sheet can put its button under the thumb that opened it.
+  const [isArmed, setArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <SlideUpSheet title={question} onClose={onClose}>
       <Words size={16}>{consequence}</Words>
@@ -33,7 +40,7 @@ export const ConfirmSheet = ({
       <ActionButton
         kind="grave"
         title={action}
-        disabled={busy}
+        disabled={busy || !isArmed}
         onPress={onConfirm}
       />
       <ActionButton kind="outlined" title={t('cancel')} onPress={onClose} />
