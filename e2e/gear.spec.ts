@@ -84,6 +84,9 @@ test('the form names a bad size and label, and asks before dropping what was typ
     'Use at most 30 characters.',
   ]);
 
+  const question = page.waitForEvent('dialog').then((asked) => asked.dismiss());
+  await page.evaluate('location.reload()');
+  await question;
   await goBack(page);
   await buttonOf(page, 'Cancel').tap();
   await expect(page.getByLabel('Size', { exact: true })).toHaveValue('301');
@@ -119,4 +122,12 @@ test('offline adds outlast a relaunch, and the one that finds no room is named',
     expect.objectContaining({ size: 17, label: 'Light wind' })
   );
   await expect(gearRowsOf(page)).toHaveCount(15);
+});
+
+test('a form opened by its link leads to the list', async ({ page }) => {
+  await openOwnGear(page);
+  await page.goto('/gear/new');
+  await page.getByLabel('Size', { exact: true }).fill('9');
+  await buttonOf(page, 'Save').tap();
+  await expect(gearRowsOf(page)).toContainText(['Kite 9 m²']);
 });

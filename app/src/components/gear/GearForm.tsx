@@ -11,7 +11,9 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@components/common/ActionButton';
 import { ConfirmSheet } from '@components/common/ConfirmSheet';
 import { Trouble } from '@components/common/Trouble';
+import { askBeforeClosing } from '@device/pageClosing';
 import { newRandomId } from '@device/randomId';
+import type { WindNavigation } from '@navigators/routes';
 import { changeGear } from '@store/gear/changeGear';
 import { selectGearIsFull, selectGearList } from '@store/gear/selectors';
 import { useWindDispatch, useWindSelector } from '@store/hooks';
@@ -24,7 +26,7 @@ import { GearFormFields } from './GearFormFields';
 export const GearForm = ({ item }: { item?: ActiveGear }): ReactElement => {
   const { t } = useTranslation('gear');
   const dispatch = useWindDispatch();
-  const navigation = useNavigation();
+  const navigation = useNavigation<WindNavigation>();
   const [id] = useState(() => item?.id ?? newRandomId());
   const [isDone, setDone] = useState(false);
   const [asksToDelete, setAsksToDelete] = useState(false);
@@ -52,9 +54,11 @@ export const GearForm = ({ item }: { item?: ActiveGear }): ReactElement => {
     setDone(true);
   };
 
-  usePreventRemove(form.dirty && !isDone, ({ data }) => setWayOut(data.action));
+  const isUnsaved = form.dirty && !isDone;
+  usePreventRemove(isUnsaved, ({ data }) => setWayOut(data.action));
+  useEffect(() => (isUnsaved ? askBeforeClosing() : undefined), [isUnsaved]);
   useEffect(() => {
-    if (isDone) navigation.goBack();
+    if (isDone) navigation.popTo('Gear');
   }, [isDone, navigation]);
 
   return (
