@@ -134,19 +134,42 @@ describe('the schedule', () => {
     expect(Math.min(...gapsOf(asked(LIVE_PATHS.openwindmap)))).toBe(60);
   });
 
-  it('fetches a whole Météo-France package once in each of its three rounds', async () => {
+  it('fetches a whole Météo-France package once in each of its three rounds, and twice for late rows', async () => {
     const slot = NOON + 24 * MINUTE;
     const whole = JSON.stringify(
       Array(1000).fill(meteofranceRow({ ff: null }))
+    );
+    stations = FEED_IDS.map((id) =>
+      madeUpStations.find((station) => feedOf(station.id) === id)
     );
     const isOut = ({ query, at }) =>
       query.date === toIso(slot) && at >= slot + 186 * SECOND;
     intercept = (request) => isOut(request) && whole;
     start();
-    await pass(40 * MINUTE);
+    await pass(85 * MINUTE);
     expect(
       requests.filter(isOut).map(({ at }) => (at - slot) / MINUTE)
-    ).toEqual([3.25, 9.25, 15.25]);
+    ).toEqual([3.25, 9.25, 15.25, 30.25, expect.closeTo(66.25, 1)]);
+  });
+
+  it("takes in Météo-France's rows that come up to an hour late, also a whole slot of them", async () => {
+    const station = madeUpStations.find(({ id }) => id === DEMO_SPOTS[0].id);
+    const lateBy = (id, minutes) => ({
+      ...station,
+      id,
+      readings: Array.from({ length: 12 }, (_, n) => {
+        const observedAt = NOON + (12 + 6 * n) * MINUTE;
+        const publishedAt = observedAt + (minutes[n] ?? 3) * MINUTE;
+        return { observedAt, speedKt: 10, publishedAt };
+      }),
+    });
+    stations = [
+      lateBy('meteofrance-11000001', [3, 21, 57, 45]),
+      lateBy('meteofrance-11000002', [3, 3, 3, 45]),
+    ];
+    start();
+    await pass(80 * MINUTE);
+    expect(missed(NOON, Date.now())).toEqual([]);
   });
 
   it('takes a refusal of the newest slot for "not out yet"', async () => {

@@ -1,4 +1,11 @@
-import { LIVE_FOR, MINUTE, SECOND, stationIdOf, toIso } from '@livewind/core';
+import {
+  HOUR,
+  LIVE_FOR,
+  MINUTE,
+  SECOND,
+  stationIdOf,
+  toIso,
+} from '@livewind/core';
 import { parse as parseCsv } from 'csv-parse/sync';
 import { z } from 'zod';
 
@@ -28,8 +35,10 @@ const SLOT = 6 * MINUTE;
 /** Rows come out in rounds, 3 min 6 s after each slot. Polls fall 15 s past each minute, just after them. */
 const POLL_PHASE = 15 * SECOND;
 const ROUND_DELAY = 3 * MINUTE + 10 * SECOND;
-/** After three rounds, too few rows are still to come to be worth 0.8 MB. */
+/** Nearly all rows come in the first three rounds. */
 const FILLING_FOR = 3 * SLOT;
+/** The rest come up to an hour late. At 0.8 MB a package, a slot is fetched for them only at these ages. */
+const LATE_LOOKS = [LIVE_FOR, HOUR + SLOT];
 /** A whole package has about 2,000 rows. One under half of that was caught early, and is cheap to ask for again. */
 const FEWEST_ROWS_OF_A_ROUND = 1000;
 
@@ -173,11 +182,17 @@ const open = ({ upstream, access, take }: FeedContext): FeedReader => {
       if (!liveSlots.some((slot) => visits.has(slot)))
         throw new UpstreamError('nothing is published for the last half hour');
     },
-    history: () =>
-      slotsWithin(BACKFILL_SPAN, Date.now())
-        .slice(LIVE_FOR / SLOT)
-        .filter((slot) => !visits.has(slot))
-        .map((slot) => ({ subject: toIso(slot), run: () => readSlot(slot) })),
+    history: () => {
+      const now = Date.now();
+      return slotsWithin(BACKFILL_SPAN, now).flatMap((slot) => {
+        const age = LATE_LOOKS.findLast((each) => now - slot >= each);
+        if (!age || (visits.get(slot)?.at ?? 0) >= slot + age) return [];
+        return {
+          subject: `${toIso(slot)} after ${age / MINUTE} min`,
+          run: () => readSlot(slot),
+        };
+      });
+    },
   };
 };
 
