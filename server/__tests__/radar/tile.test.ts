@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { pictureOf } from '../../src/radar/decoding/placedGrid';
 import { DRY, NOT_COVERED } from '../../src/radar/picture';
 import { drawTile } from '../../src/radar/tile';
-import { TileCache } from '../../src/radar/tileCache';
+import { MOST_WAITING_TILES, TileCache } from '../../src/radar/tileCache';
 import { lookAt, looksOf, pixelOf, TAKEN_AT } from './pictures';
 
 const SIDE = 512;
@@ -78,4 +78,16 @@ test('the cache keeps a tile for its own picture only, and drops the oldest when
 
   for (let x = 0; x < 5; x += 1) await cache.get(dry, { ...tile, x });
   expect(await cache.get(dry, tile)).not.toBe(first);
+});
+
+test('a crowd shares the drawing of a tile, and new tiles are refused while too many wait', async () => {
+  const cache = new TileCache();
+  const tileAt = (x: number) => cache.get([], { z: 12, x, y: 0 });
+  const waiting = Array.from({ length: MOST_WAITING_TILES }, (_, x) =>
+    tileAt(x)
+  );
+  expect(tileAt(0)).toBe(waiting[0]);
+  expect(tileAt(MOST_WAITING_TILES)).toBeUndefined();
+  await waiting[0];
+  expect(await tileAt(MOST_WAITING_TILES)).toBeInstanceOf(Buffer);
 });

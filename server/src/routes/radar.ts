@@ -101,6 +101,13 @@ export const radarRoutes: Routes = (api, parts) => {
             ({ since }, index) => shown[index]?.picture.takenAt === since
           );
         return whenReady(radar.tiles.get(shown, params), (tile) => {
+          if (!tile)
+            throw new Refusal(
+              503,
+              'radar_busy',
+              'Too many radar tiles are waiting to be drawn.',
+              RETRY_SECONDS
+            );
           reply.headers(mayBeKept ? KEPT_TILE : PASSING_TILE);
           return tile;
         });
