@@ -35,6 +35,7 @@ export const gearFieldsSchema = z.object({
       (label) => [...label].length <= LONGEST_LABEL,
       `must be at most ${LONGEST_LABEL} characters`
     )
+    .meta({ maxLength: LONGEST_LABEL })
     .default(''),
 });
 export type GearFields = z.infer<typeof gearFieldsSchema>;

@@ -21,3 +21,16 @@ it('describes the wind routes from their schemas, and no page', async () => {
     'text/event-stream',
   ]);
 });
+
+it("describes the limits and the ETag, not only each route's own answers", async () => {
+  const { paths } = await (await startServer()).json('/openapi.json');
+  const statusesOf = ({ responses }) => Object.keys(responses).join();
+  expect(statusesOf(paths['/stations'].get)).toBe('200,304,400,429');
+  expect(statusesOf(paths['/health'].get)).toBe('200');
+  const { put } = paths['/me/gear'];
+  expect(statusesOf(put)).toBe('200,400,401,409,413,415,429,503');
+  expect(
+    put.requestBody.content['application/json'].schema.properties.label
+      .maxLength
+  ).toBe(30);
+});

@@ -4,6 +4,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
 
 const ENCODINGS = ['br', 'gzip'] as const;
 type Encoding = (typeof ENCODINGS)[number];
@@ -26,6 +27,11 @@ const PACKERS: Record<
   gzip: (json, level) => promisify(gzip)(json, { level }),
 };
 
+/** For the description of a route that sends a PackedAnswer. */
+export const UNCHANGED = {
+  304: z.undefined().describe('The same as the ETag in If-None-Match'),
+};
+
 /** A JSON answer with its ETag, compressed at most once per encoding. */
 export class PackedAnswer {
   private readonly etag: string;
@@ -46,7 +52,8 @@ export class PackedAnswer {
       'cache-control': reply.getHeader('cache-control') ?? 'no-cache',
       vary: 'accept-encoding',
     });
-    if (known?.includes(this.etag.slice('W/'.length)))
+    const isRead = request.method === 'GET' || request.method === 'HEAD';
+    if (isRead && known?.includes(this.etag.slice('W/'.length)))
       return reply.code(304).send();
 
     const encoding = negotiate(accepted, [...ENCODINGS]);

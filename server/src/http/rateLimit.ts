@@ -7,6 +7,7 @@ import { Refusal } from './errors';
 const MOST_COUNTED_ADDRESSES = 50_000;
 /** Counted apart, so that panning over the rain never costs an address its wind. */
 const TILE_ROUTE = '/radar/:z/:x/:y.png';
+export const UNLIMITED_ROUTE = '/health';
 
 export const limitRate = async (api: Api, perMinute: number): Promise<void> => {
   if (perMinute === 0) return;
@@ -15,7 +16,7 @@ export const limitRate = async (api: Api, perMinute: number): Promise<void> => {
     max: perMinute,
     timeWindow: MINUTE,
     cache: MOST_COUNTED_ADDRESSES,
-    allowList: (request) => request.routeOptions.url === '/health',
+    allowList: (request) => request.routeOptions.url === UNLIMITED_ROUTE,
     keyGenerator: ({ ip, routeOptions }) =>
       normalizeIP(ip) + (routeOptions.url === TILE_ROUTE ? ' tiles' : ''),
     errorResponseBuilder: (_, { ttl }) =>

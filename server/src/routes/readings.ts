@@ -10,7 +10,7 @@ import {
 import { z } from 'zod';
 
 import { AnswerCache } from '../http/answerCache';
-import { PackedAnswer } from '../http/packedAnswer';
+import { PackedAnswer, UNCHANGED } from '../http/packedAnswer';
 import { HELD_HISTORY } from '../live/liveIndex';
 import { recentWindOf } from '../live/recentWind';
 import type { Routes } from '../parts';
@@ -44,6 +44,7 @@ export const readingRoutes: Routes = (api, { index, db }) => {
         querystring: windowQuerySchema,
         response: {
           200: readingsAnswerSchema,
+          ...UNCHANGED,
           400: errorAnswerSchema,
           404: errorAnswerSchema,
           503: errorAnswerSchema,

@@ -9,6 +9,7 @@ import {
 } from '@livewind/core';
 
 import { AnswerCache } from '../http/answerCache';
+import { UNCHANGED } from '../http/packedAnswer';
 import type { LiveStation } from '../live/liveIndex';
 import type { Routes } from '../parts';
 import { boxQuerySchema } from './boxQuery';
@@ -44,7 +45,11 @@ export const replayRoutes: Routes = (api, { index }) => {
       schema: {
         summary: 'The map every 10 minutes, from 110 minutes ago to now',
         querystring: boxQuerySchema,
-        response: { 200: replayAnswerSchema, 400: errorAnswerSchema },
+        response: {
+          200: replayAnswerSchema,
+          ...UNCHANGED,
+          400: errorAnswerSchema,
+        },
       },
     },
     (request, reply) => {

@@ -9,6 +9,7 @@ import {
 } from '@livewind/core';
 
 import { AnswerCache } from '../http/answerCache';
+import { UNCHANGED } from '../http/packedAnswer';
 import type { LiveStation } from '../live/liveIndex';
 import type { Routes } from '../parts';
 import { boxQuerySchema } from './boxQuery';
@@ -49,7 +50,11 @@ export const stationRoutes: Routes = (api, { index, demo }) => {
       schema: {
         summary: 'The active stations, each with its newest reading',
         querystring: boxQuerySchema,
-        response: { 200: stationsAnswerSchema, 400: errorAnswerSchema },
+        response: {
+          200: stationsAnswerSchema,
+          ...UNCHANGED,
+          400: errorAnswerSchema,
+        },
       },
     },
     (request, reply) => {

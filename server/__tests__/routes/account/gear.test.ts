@@ -37,15 +37,17 @@ it('lets the latest change win, and the delete on a tie', async () => {
   expect(await gear()).toMatchObject([{ size: 7.5, deleted: false }]);
 });
 
-it('compresses a long list', async () => {
+it('compresses a long list, also after a write', async () => {
   const { put, remove, call } = await newRider();
   for (let count = 0; count < 15; count += 1)
     await remove({ id: randomUUID() });
-  const { body } = await put(newKite());
+  const written = await put(newKite());
   const polled = await call('GET', '/me/gear');
-  expect(polled.headers.get('content-encoding')).toBe('gzip');
-  expect(polled.headers.get('cache-control')).toBe('no-store');
-  expect(polled.body).toEqual(body);
+  for (const { headers } of [written, polled]) {
+    expect(headers.get('content-encoding')).toBe('gzip');
+    expect(headers.get('cache-control')).toBe('no-store');
+  }
+  expect(polled.body).toEqual(written.body);
 });
 
 it('leaves a tombstone for an unknown id, which beats an earlier add', async () => {
@@ -111,6 +113,7 @@ it('names the field and its rule in a refusal, and saves nothing', async () => {
     ['kind', 'boat', 'kite'],
     ['unit', 'ft', 'm2'],
     ['id', '7', 'UUID'],
+    ['deleted', true, 'use DELETE'],
     ['updatedAt', undefined, 'a time'],
     ['updatedAt', '2020-02-30T12:00:00Z', 'a time'],
     ['updatedAt', '2020-07-04T12:00:00', 'a time'],

@@ -9,10 +9,11 @@ import {
   noLaterThan,
   toIso,
 } from '@livewind/core';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import { Refusal } from '../../http/errors';
-import { PackedAnswer } from '../../http/packedAnswer';
+import { PackedAnswer, UNCHANGED } from '../../http/packedAnswer';
 import type { Api, ServerParts } from '../../parts';
 import { loadGear, saveGearChange } from '../../storage/gearStore';
 import {
@@ -37,22 +38,28 @@ const LONGEST_PLAIN_LIST = GEAR_LIMIT;
 const ANSWERS = { 200: gearAnswerSchema, ...SESSION_REFUSALS };
 
 export const gearRoutes = (api: Api, { db }: ServerParts): void => {
-  const listOf = async (userId: string): Promise<GearAnswer> => ({
-    items: await loadGear(db, userId),
-  });
+  const sendList = async (
+    request: FastifyRequest,
+    reply: FastifyReply
+  ): Promise<void> => {
+    const list: GearAnswer = { items: await loadGear(db, riderOf(request).id) };
+    if (list.items.length <= LONGEST_PLAIN_LIST) return reply.send(list);
+    const json = Buffer.from(JSON.stringify(list));
+    return new PackedAnswer(json, 'quick').send(request, reply);
+  };
 
-  const listAfter = async (
+  const save = async (
     change: GearVersion,
-    userId: string
-  ): Promise<GearAnswer> => {
+    request: FastifyRequest
+  ): Promise<void> => {
     const verdict = await saveGearChange(
       db,
-      userId,
+      riderOf(request).id,
       noLaterThan(change, Date.now())
     );
     if (verdict === 'overLimit')
       throw new Refusal(409, 'gear_limit', `Limit of ${GEAR_LIMIT} sizes`);
-    return verdict ? listOf(userId) : refuseSignedOut();
+    if (!verdict) refuseSignedOut();
   };
 
   api.get(
@@ -61,15 +68,10 @@ export const gearRoutes = (api: Api, { db }: ServerParts): void => {
       schema: {
         summary: "The user's gear",
         security: SESSION_SECURITY,
-        response: ANSWERS,
+        response: { ...ANSWERS, ...UNCHANGED },
       },
     },
-    async (request, reply) => {
-      const list = await listOf(riderOf(request).id);
-      if (list.items.length <= LONGEST_PLAIN_LIST) return reply.send(list);
-      const json = Buffer.from(JSON.stringify(list));
-      return new PackedAnswer(json, 'quick').send(request, reply);
-    }
+    sendList
   );
 
   api.put(
@@ -78,7 +80,12 @@ export const gearRoutes = (api: Api, { db }: ServerParts): void => {
       schema: {
         summary: 'Adds or edits an item, unless a later change has won',
         security: SESSION_SECURITY,
-        body: gearEditSchema.extend({ updatedAt: stampSchema }),
+        body: gearEditSchema.extend({
+          updatedAt: stampSchema,
+          deleted: z
+            .literal(false, 'to delete an item, use DELETE /me/gear')
+            .optional(),
+        }),
         response: {
           ...ANSWERS,
           400: errorAnswerSchema,
@@ -86,8 +93,10 @@ export const gearRoutes = (api: Api, { db }: ServerParts): void => {
         },
       },
     },
-    (request) =>
-      listAfter({ ...request.body, deleted: false }, riderOf(request).id)
+    async (request, reply) => {
+      await save({ ...request.body, deleted: false }, request);
+      return sendList(request, reply);
+    }
   );
 
   api.delete(
@@ -102,9 +111,10 @@ export const gearRoutes = (api: Api, { db }: ServerParts): void => {
         response: { ...ANSWERS, 400: errorAnswerSchema },
       },
     },
-    (request) => {
+    async (request, reply) => {
       const { id, updatedAt = toIso(Date.now()) } = request.query;
-      return listAfter({ id, updatedAt, deleted: true }, riderOf(request).id);
+      await save({ id, updatedAt, deleted: true }, request);
+      return sendList(request, reply);
     }
   );
 };
