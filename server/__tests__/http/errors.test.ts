@@ -37,3 +37,13 @@ it('ignores a bad token on a wind route', async () => {
   const headers = { authorization: 'Bearer nonsense' };
   expect((await ask('/stations', { headers })).status).toBe(200);
 });
+
+it('names the content type to a client that sends a form, as curl does', async () => {
+  const { ask } = await startServer();
+  const body = new URLSearchParams({ provider: 'google' });
+  const response = await ask('/auth/session', { method: 'POST', body });
+  expect([response.status, (await response.json()).message]).toEqual([
+    415,
+    expect.stringContaining('Content-Type: application/json'),
+  ]);
+});

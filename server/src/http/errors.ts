@@ -33,6 +33,10 @@ const asRefusal = (error: FastifyError): Refusal | undefined => {
     const message = `A request may hold at most ${BODY_LIMIT_BYTES / 1024} kB.`;
     return new Refusal(413, 'too_large', message);
   }
+  if (statusCode === 415) {
+    const message = 'Send JSON, with "Content-Type: application/json".';
+    return new Refusal(415, 'unsupported_media_type', message);
+  }
   if (statusCode >= 400 && statusCode < 500) {
     const code = STATUS_CODES[statusCode]?.toLowerCase().replaceAll(' ', '_');
     return new Refusal(statusCode, code ?? 'bad_request', error.message);
