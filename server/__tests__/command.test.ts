@@ -2,10 +2,13 @@ import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { beforeAll, expect, it, onTestFinished } from 'vitest';
 
 import { version } from '../../package.json';
+import { demoStationsAt } from '../../standin/src/madeUp/stations';
+import { startStandinFeeds } from '../../standin/src/standinFeeds';
 import { packageRoot } from '../src/packageRoot';
 import { LOOPBACK_SETTINGS } from './support/loopbackSettings';
 import { followStream } from './support/streamClient';
@@ -66,4 +69,37 @@ it('shows no wind without feeds, and on SIGTERM ends its streams and exits clean
   child.kill('SIGTERM');
   await ended;
   expect(await result).toMatchObject({ code: 0, err: '' });
+});
+
+it('exits cleanly on SIGTERM while a radar file decodes and a forecast waits', async () => {
+  const asked = [];
+  const feeds = await startStandinFeeds({
+    stations: demoStationsAt(Date.now()),
+    onRequest: (service) => asked.push(service),
+  });
+  onTestFinished(feeds.close);
+  feeds.setFault('forecast', 'hanging');
+  const { child, output, result } = command([], {
+    env: { ...(await newDatabase()).env, ...feeds.env },
+  });
+  const [url] = await eventually(() =>
+    /http:[^\s,]+/.exec(output.out)!.slice()
+  );
+  await eventually(async () =>
+    expect((await fetch(`${url}/stations/dmi-06058`)).status).toBe(200)
+  );
+
+  const forecast = fetch(`${url}/forecast?stationId=dmi-06058`);
+  await eventually(() => expect(asked).toContain('forecast'));
+  const radar = fetch(`${url}/radar?area=meteofrance`);
+  await eventually(() =>
+    expect(asked.filter((each) => each === 'meteofranceRadar')).toHaveLength(2)
+  );
+  // Time for the file to arrive, and not for its worker to finish.
+  await sleep(100);
+  child.kill('SIGTERM');
+  expect((await forecast).status).toBe(503);
+  expect((await radar).status).toBe(200);
+  expect(await result).toMatchObject({ code: 0, err: '' });
+  expect(output.out).not.toMatch(/radar|forecast/);
 });

@@ -136,10 +136,12 @@ describe("a provider's keys", () => {
     const served = {
       status: 200,
       body: JSON.stringify(stranger.publicKeys),
+      isHanging: false,
       requests: 0,
     };
     const { origin, close } = await listenOnLoopback((_, response) => {
       served.requests += 1;
+      if (served.isHanging) return;
       if (served.status) response.writeHead(served.status).end(served.body);
       else response.destroy();
     });
@@ -158,6 +160,9 @@ describe("a provider's keys", () => {
     ['unreachable', { status: 0 }],
     ['failing', { status: 500 }],
     ['an HTML page', { body: '<html>' }],
+    ['truncated', { body: '{"keys":[{"kty":"RSA"' }],
+    ['oversized', { body: ' '.repeat(33 * 1024 * 1024) }],
+    ['hanging', { isHanging: true }],
     ['other JSON', { body: '{"keys":7}' }],
   ])(
     'give 503 while they are %s, and work again afterwards',

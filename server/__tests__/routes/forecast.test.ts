@@ -43,7 +43,7 @@ it("covers every frame with the model's wind in knots, from one request to DMI",
   ]);
 });
 
-it.each(['down', 'html', 'oversized'] as const)(
+it.each(['down', 'truncated', 'html', 'oversized'] as const)(
   'answers 503 when DMI is %s, and the replay works',
   async (fault) => {
     dmi.setFault('forecast', fault);
