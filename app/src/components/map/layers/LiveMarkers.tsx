@@ -2,7 +2,6 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { selectNow, selectOffline } from '@store/connection/selectors';
 import { useWindSelector } from '@store/hooks';
-import { selectFoundPosition } from '@store/rider/selectors';
 import { selectLatestById } from '@store/stations/selectors';
 import { selectTracked } from '@store/tracking/selectors';
 
@@ -16,7 +15,6 @@ export const LiveMarkers = (
     now={useWindSelector(selectNow)}
     offline={useWindSelector(selectOffline)}
     trackedId={useWindSelector(selectTracked)?.stationId}
-    rider={useWindSelector(selectFoundPosition)}
     {...props}
   />
 );

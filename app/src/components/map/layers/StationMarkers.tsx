@@ -1,4 +1,4 @@
-import type { Position, Reading } from '@livewind/core';
+import type { Reading } from '@livewind/core';
 import { createSelector } from '@reduxjs/toolkit';
 import {
   type ReactElement,
@@ -12,6 +12,7 @@ import { useTextScale } from '@components/common/useTextScale';
 import type { KnownStation } from '@network/wind';
 import { useWindSelector } from '@store/hooks';
 import { selectWindUnit } from '@store/preferences/selectors';
+import { selectFoundPosition } from '@store/rider/selectors';
 import { selectActiveStations } from '@store/stations/selectors';
 import { standingOf } from '@utils/standing';
 
@@ -32,8 +33,6 @@ interface Props {
   frameAt?: number;
   offline: boolean;
   trackedId: string | undefined;
-  /** Markers keep clear of the dot that is drawn here. */
-  rider?: Position | null;
   /** Gets the stations that the pressed marker stands for. */
   onPress: (members: KnownStation[]) => void;
 }
@@ -46,11 +45,11 @@ export const StationMarkers = ({
   frameAt,
   offline,
   trackedId,
-  rider,
   onPress,
 }: Props): ReactElement => {
   const index = useWindSelector(selectStationIndex);
   const unit = useWindSelector(selectWindUnit);
+  const rider = useWindSelector(selectFoundPosition);
   const scale = useTextScale(MARKER_LARGEST_SCALE);
   const groups = useMemo(
     () => groupsInView(index, viewport),

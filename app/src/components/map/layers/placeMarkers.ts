@@ -32,8 +32,8 @@ type Contender = Omit<PlacedMarker, 'lat'> & { live: boolean };
 /** Rows tried, in marker heights, when a marker's own place is taken. */
 const STEPS_ASIDE = [0, 1, -1, 2, -2, 3, -3];
 
-/** A marker's room has a margin of its own, so this much more frees the whole dot. */
-const DOT_CLEARANCE = 6;
+/** From the dot's centre to a marker's edge. */
+const DOT_CLEARANCE = 12;
 
 /** The windiest live reading leads; among stale ones, the newest. */
 const byPrecedence = (a: Contender, b: Contender): number =>
