@@ -1,4 +1,5 @@
 import { HOUR, MINUTE, SECOND } from '@livewind/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import Geolocation from '@react-native-community/geolocation';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -117,6 +118,27 @@ describe('on opening', () => {
     expect(
       screen.queryByText(/^Pin a spot instead/, { hidden: true })
     ).toBeNull();
+  });
+
+  it('says that the home spot is silent, also with no closest station to track', async () => {
+    placeRider(null);
+    const profile = {
+      ownerId: 'rider',
+      user: null,
+      homeStationId: 'dmi-silent',
+      homeState: 'unsent',
+    };
+    await AsyncStorage.setItem(
+      'persist:account',
+      JSON.stringify({
+        profile: JSON.stringify(profile),
+        gear: JSON.stringify({ synced: null, unsent: [], refusals: [] }),
+      })
+    );
+    await openApp();
+    expect(
+      pill().getByText('Your home spot is not reporting')
+    ).toBeOnTheScreen();
   });
 
   it('labels made-up wind', async () => {

@@ -89,3 +89,6 @@ export const PROVIDER_PAINTS = {
     dark: { fill: '#131314', edge: '#8E918F', ink: '#E3E3E3' },
   },
 } as const;
+
+/** Text over the map grows no further, or it would leave no map. Detail says the same at full size. */
+export const OVER_MAP_SCALE = 1.3;

@@ -1,7 +1,7 @@
 import type { Provider } from '@livewind/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   CARD_PADDING,
@@ -29,7 +29,9 @@ export const ProviderButton = ({
       {provider === 'apple' ? (
         <Glyph name="apple" color={ink} />
       ) : (
-        <GoogleMark />
+        <View>
+          <GoogleMark />
+        </View>
       )}
       <Words size={16} weight="medium" color={ink} style={styles.title}>
         {t('signInWith', { provider: t(`providers.${provider}`) })}

@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1 },
   back: { margin: 4 },
   titles: { flex: 1, paddingVertical: 6 },
-  tag: { paddingHorizontal: MAP_MARGIN },
+  tag: { maxWidth: '34%', paddingLeft: 4, paddingRight: MAP_MARGIN },
   body: {
     width: '100%',
     alignSelf: 'center',

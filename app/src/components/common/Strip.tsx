@@ -20,7 +20,12 @@ export const Strip = ({ glyph, text, closer }: Props): ReactElement => {
   return (
     <View style={[styles.strip, { backgroundColor: notice }]}>
       <Glyph name={glyph} size={18} color={onNotice} />
-      <Words role="alert" weight="medium" color={onNotice} style={styles.text}>
+      <Words
+        role="alert"
+        largestScale={1.5}
+        weight="medium"
+        color={onNotice}
+        style={styles.text}>
         {text}
       </Words>
       {closer && <GlyphButton glyph="close" color={onNotice} {...closer} />}

@@ -5,17 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@components/common/Card';
+import { useTextScale } from '@components/common/useTextScale';
 import { GEAR_UNIT_TEXTS, kindText } from '@utils/gearText';
 
 import { type GearDraft, usualUnitOf } from './gearDraft';
 import { PickedField } from './PickedField';
 import { TypedField } from './TypedField';
 
+/** With less room than this, a field and its message take a line of their own. */
+const FIELD_ROOM = 110;
+
 const gearUnitText = (unit: GearDraft['unit']): string => GEAR_UNIT_TEXTS[unit];
 
 export const GearFormFields = (): ReactElement => {
   const { t } = useTranslation('gear');
   const { values, setValues, submitForm } = useFormikContext<GearDraft>();
+  const field = [styles.field, { flexBasis: FIELD_ROOM * useTextScale() }];
   // A unit that the rider chose stays when the kind changes.
   const chooseKind = (kind: GearDraft['kind']): void => {
     const isUsual = values.unit === usualUnitOf(values.kind);
@@ -33,7 +38,7 @@ export const GearFormFields = (): ReactElement => {
         onChoose={chooseKind}
       />
       <View style={styles.measure}>
-        <View style={styles.size}>
+        <View style={field}>
           <TypedField
             name="size"
             label={t('size')}
@@ -41,7 +46,7 @@ export const GearFormFields = (): ReactElement => {
             onSubmitEditing={submitForm}
           />
         </View>
-        <View style={styles.unit}>
+        <View style={field}>
           <PickedField
             label={t('unit')}
             values={GEAR_UNITS}
@@ -63,7 +68,6 @@ export const GearFormFields = (): ReactElement => {
 
 const styles = StyleSheet.create({
   card: { gap: 16 },
-  measure: { flexDirection: 'row', gap: 12 },
-  size: { flex: 1 },
-  unit: { flex: 1 },
+  measure: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  field: { flexGrow: 1, flexShrink: 1 },
 });

@@ -14,11 +14,7 @@ import { clockText } from '@utils/clockText';
 import { spokenList, spokenWind } from '@utils/windText';
 
 import { ForecastOutline } from './ForecastOutline';
-import {
-  COLUMN_LARGEST_SCALE,
-  COLUMN_WIND_SIZE,
-  WindColumn,
-} from './WindColumn';
+import { COLUMN_WIND_SCALE, COLUMN_WIND_SIZE, WindColumn } from './WindColumn';
 
 const SMALL = { size: 12, largestScale: 1.2 };
 
@@ -68,7 +64,7 @@ export const ForecastComparison = ({
               unit={unit}
               namesUnit
               size={COLUMN_WIND_SIZE}
-              largestScale={COLUMN_LARGEST_SCALE}
+              largestScale={COLUMN_WIND_SCALE}
             />
           )}
         </WindColumn>

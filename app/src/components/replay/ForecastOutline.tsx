@@ -8,7 +8,7 @@ import { Words } from '@components/common/Words';
 import { DownwindArrow } from '@components/wind/DownwindArrow';
 import { speedText } from '@utils/windText';
 
-import { COLUMN_LARGEST_SCALE, COLUMN_WIND_SIZE } from './WindColumn';
+import { COLUMN_WIND_SCALE, COLUMN_WIND_SIZE } from './WindColumn';
 
 /** No fill and no band colour, so that it cannot pass for a measurement. */
 export const ForecastOutline = ({
@@ -24,13 +24,13 @@ export const ForecastOutline = ({
       <DownwindArrow
         outline
         directionDeg={wind.directionDeg}
-        size={28 * useTextScale(COLUMN_LARGEST_SCALE)}
+        size={28 * useTextScale(COLUMN_WIND_SCALE)}
         color={title}
       />
       <Words
         size={COLUMN_WIND_SIZE}
         color={title}
-        largestScale={COLUMN_LARGEST_SCALE}>
+        largestScale={COLUMN_WIND_SCALE}>
         {speedText(wind.speedKt, unit)}
       </Words>
     </View>

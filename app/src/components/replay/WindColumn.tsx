@@ -9,6 +9,8 @@ import { spokenList } from '@utils/windText';
 /** Larger text would leave no room for the map. */
 export const COLUMN_LARGEST_SCALE = 1.3;
 export const COLUMN_WIND_SIZE = 20;
+/** Two winds in km/h must fit side by side on a small phone. */
+export const COLUMN_WIND_SCALE = 1.1;
 
 interface Props {
   testID: string;

@@ -21,6 +21,7 @@ interface Props {
   trend: Trend;
   current: boolean;
   size: number;
+  largestScale?: number;
   /** Only the word, with neither its size nor a reason. */
   brief?: boolean;
 }
@@ -29,12 +30,13 @@ export const TrendLine = ({
   trend,
   current,
   size,
+  largestScale,
   brief = false,
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const unit = useWindSelector(selectWindUnit);
   const { title, quiet } = usePalette();
-  const glyphSize = size * 1.3 * useTextScale();
+  const glyphSize = size * 1.3 * useTextScale(largestScale);
   const isKnown = trend.word !== null;
   const color = current && isKnown ? title : quiet;
   return (
@@ -42,12 +44,18 @@ export const TrendLine = ({
       {isKnown ? (
         <Glyph name={GLYPHS[trend.word]} size={glyphSize} color={color} />
       ) : (
-        <Words aria-hidden size={size} weight="bold" color={color}>
+        <Words
+          largestScale={largestScale}
+          aria-hidden
+          size={size}
+          weight="bold"
+          color={color}>
           –
         </Words>
       )}
       {(isKnown || !brief) && (
         <Words
+          largestScale={largestScale}
           size={isKnown ? size : 14}
           weight={current && isKnown ? 'bold' : 'regular'}
           color={color}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CORNER, GREY_PAINT, SOFT_SHADOW } from '@assets/theme';
+import { CORNER, GREY_PAINT, OVER_MAP_SCALE, SOFT_SHADOW } from '@assets/theme';
 import { Glyph } from '@components/common/Glyph';
 import { Tappable } from '@components/common/Tappable';
 import { Words } from '@components/common/Words';
@@ -32,7 +32,11 @@ export const NearerStation = ({
       testID="nearer-station"
       onPress={() => onOpen(stationId)}
       style={styles.line}>
-      <Words weight="medium" color={GREY_PAINT.ink} style={styles.text}>
+      <Words
+        largestScale={OVER_MAP_SCALE}
+        weight="medium"
+        color={GREY_PAINT.ink}
+        style={styles.text}>
         {[
           t('nearer', { name: wind.station.name }),
           distanceText(km),

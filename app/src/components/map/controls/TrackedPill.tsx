@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { usePalette } from '@assets/theme';
+import { OVER_MAP_SCALE, usePalette } from '@assets/theme';
 import { useCardStyle } from '@components/common/Card';
 import { Glyph } from '@components/common/Glyph';
 import { Tappable } from '@components/common/Tappable';
@@ -14,7 +14,7 @@ import {
 import { useWindSelector } from '@store/hooks';
 import type { WindState } from '@store/index';
 import { selectLocating, selectRiderPosition } from '@store/rider/selectors';
-import { selectTracked } from '@store/tracking/selectors';
+import { selectHomeStationId, selectTracked } from '@store/tracking/selectors';
 
 import { NearerStation } from './NearerStation';
 import { TrackedWind } from './TrackedWind';
@@ -37,10 +37,14 @@ const selectWhyUntracked = (
 /** The tracked station, or why there is none. */
 export const TrackedPill = ({ onOpen, onLocate }: Props): ReactElement => {
   const { t } = useTranslation('map');
-  const { title } = usePalette();
+  const { title, quiet } = usePalette();
   const card = useCardStyle(true);
   const tracked = useWindSelector(selectTracked);
   const why = useWindSelector(selectWhyUntracked);
+  const isHomeSilent = useWindSelector(
+    (state) =>
+      selectHomeStationId(state) !== null && selectLastFetchAt(state) !== null
+  );
 
   if (tracked) {
     return (
@@ -58,9 +62,20 @@ export const TrackedPill = ({ onOpen, onLocate }: Props): ReactElement => {
       onPress={onLocate}
       style={[card, styles.prompt]}>
       <Glyph name="map-marker-question-outline" />
-      <Words size={16} weight="medium" color={title} style={styles.text}>
-        {t(why)}
-      </Words>
+      <View style={styles.text}>
+        <Words
+          size={16}
+          weight="medium"
+          color={title}
+          largestScale={OVER_MAP_SCALE}>
+          {t(why)}
+        </Words>
+        {isHomeSilent && (
+          <Words color={quiet} largestScale={OVER_MAP_SCALE}>
+            {t('homeInactive')}
+          </Words>
+        )}
+      </View>
     </Tappable>
   );
 };

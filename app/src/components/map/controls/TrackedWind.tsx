@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { usePalette } from '@assets/theme';
+import { OVER_MAP_SCALE, usePalette } from '@assets/theme';
 import { useCardStyle } from '@components/common/Card';
 import { Tappable } from '@components/common/Tappable';
 import { useTextScale } from '@components/common/useTextScale';
@@ -92,28 +92,43 @@ export const TrackedWind = ({
             unit={unit}
             namesUnit
             size={24}
-            largestScale={1.3}
+            largestScale={OVER_MAP_SCALE}
           />
         </View>
         <View style={styles.row}>
-          <Words color={palette.quiet}>
+          <Words largestScale={OVER_MAP_SCALE} color={palette.quiet}>
             {[why, !isFar && distance].filter(Boolean).join(' · ')}
           </Words>
           {farText && (
-            <Words size={16} weight="bold" color={palette.danger}>
+            <Words
+              largestScale={OVER_MAP_SCALE}
+              size={16}
+              weight="bold"
+              color={palette.danger}>
               {farText}
             </Words>
           )}
           {loaded && trend.word !== null && (
-            <TrendLine brief trend={trend} current={current} size={14} />
+            <TrendLine
+              brief
+              trend={trend}
+              current={current}
+              size={14}
+              largestScale={OVER_MAP_SCALE}
+            />
           )}
           <Words
+            largestScale={OVER_MAP_SCALE}
             weight={live ? 'regular' : 'bold'}
             color={live ? palette.text : palette.quiet}>
             {ageText(wind)}
           </Words>
         </View>
-        {note !== '' && <Words color={palette.quiet}>{note}</Words>}
+        {note !== '' && (
+          <Words largestScale={OVER_MAP_SCALE} color={palette.quiet}>
+            {note}
+          </Words>
+        )}
       </View>
     </Tappable>
   );
