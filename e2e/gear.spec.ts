@@ -113,7 +113,7 @@ test('offline adds outlast a relaunch, and the one that finds no room is named',
 
   await device.put(newKite({ size: 14 }));
   await page.unrouteAll();
-  await buttonOf(page, 'Try again').tap();
+  await page.reload();
 
   await expect(page.getByRole('alert')).toHaveText(
     'Kite 19 m², Foil was not saved. Limit of 15 sizes.'

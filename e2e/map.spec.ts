@@ -6,7 +6,7 @@ import {
   LEUCATE,
 } from '../server/__tests__/support/wind';
 import { buttonOf } from './support/account';
-import { standingAt, windyCoast } from './support/coast';
+import { newAtLeucate, standingAt, windyCoast } from './support/coast';
 import { markerOf, pillOf, test } from './support/riderTest';
 
 test.beforeEach(({ server }) => server.take(windyCoast()));
@@ -100,4 +100,18 @@ test.describe('in Lisbon', () => {
     await expect(markerOf(page, HVIDE_SANDE)).toBeInViewport();
     await expect(page.getByText('No stations here yet')).toBeHidden();
   });
+});
+
+test("a station's name that holds HTML stays text", async ({
+  page,
+  server,
+}) => {
+  const name = '<img src=x> & <b>co</b>';
+  await server.take({ ...newAtLeucate(18), stations: [{ ...LEUCATE, name }] });
+  await page.goto('/');
+  await expect(pillOf(page)).toContainText(name);
+  await expect(markerOf(page, LEUCATE)).toContainText(name);
+  await pillOf(page).tap();
+  await expect(page.getByRole('heading', { name })).toBeVisible();
+  await expect(page.locator('img[src="x"]')).toHaveCount(0);
 });

@@ -1,10 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configureStore } from '@reduxjs/toolkit';
+import { persistStore } from 'redux-persist';
+import { z } from 'zod';
 
 import { unitChosen } from '@store/preferences/slice';
 import { homeChanged } from '@store/account/profile';
+import { savedAs } from '@store/saved';
 
 import { KASTRUP, VEDBAEK } from '../doubles/coast';
-import { resetPhone } from '../doubles/phone';
+import { pass, resetPhone } from '../doubles/phone';
 import { runStore } from '../doubles/runStore';
 import { startWindServer } from '../doubles/windServer';
 
@@ -35,3 +39,23 @@ it.each([
     });
   }
 );
+
+it('brings a slice saved in an older format up to date', async () => {
+  jest.spyOn(console, 'log').mockImplementation(() => {});
+  await AsyncStorage.setItem(
+    'persist:spot',
+    JSON.stringify({ name: '"Leucate"', _persist: '{"version":1}' })
+  );
+  const store = configureStore({
+    reducer: savedAs('spot', (state = { names: [] }) => state, {
+      schema: z.object({ names: z.array(z.string()) }),
+      migrations: {
+        2: (old) => old && { ...old, names: [Reflect.get(old, 'name')] },
+      },
+    }),
+    middleware: (defaults) => defaults({ serializableCheck: false }),
+  });
+  persistStore(store);
+  await pass(100);
+  expect(store.getState()).toMatchObject({ names: ['Leucate'] });
+});
