@@ -14,7 +14,7 @@ export const fetchFrames = async (
   replayAnswerSchema.parse((await serverClient.get('/replay', { signal })).data)
     .frames;
 
-export const fetchForecast = async (
+export const fetchExpectedWind = async (
   stationId: string,
   signal: AbortSignal
 ): Promise<ForecastPoint[]> => {

@@ -26,5 +26,5 @@ export const accountReducer = savedAs(ACCOUNT_KEY, forOneUser, { schema });
 export const readSavedAccount = (): Promise<Account | undefined> =>
   readSaved(ACCOUNT_KEY, schema);
 
-export const isSameAccount = (a: Account, b: Account): boolean =>
+export const holdTheSame = (a: Account, b: Account): boolean =>
   JSON.stringify(schema.parse(a)) === JSON.stringify(schema.parse(b));

@@ -2,7 +2,7 @@ import { type ForecastPoint, MINUTE, SECOND } from '@livewind/core';
 import { useEffect } from 'react';
 
 import { type Stop, whileInForeground } from '@device/foreground';
-import { fetchForecast } from '@network/replay';
+import { fetchExpectedWind } from '@network/replay';
 
 import { useWindDispatch, useWindSelector } from '../hooks';
 import type { WindThunk } from '../index';
@@ -20,7 +20,7 @@ const followForecast =
     const requests = new AbortController();
     let timer: ReturnType<typeof setTimeout> | undefined;
     const ask = async (retryIn: number): Promise<void> => {
-      const points = await fetchForecast(stationId, requests.signal).catch(
+      const points = await fetchExpectedWind(stationId, requests.signal).catch(
         () => null
       );
       if (requests.signal.aborted) return;

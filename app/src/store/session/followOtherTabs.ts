@@ -2,7 +2,7 @@ import { watchOtherTabs } from '@device/otherTabs';
 import { carrySession } from '@network/client';
 
 import { selectSessionToken } from '../account/selectors';
-import { ACCOUNT_KEY, isSameAccount, readSavedAccount } from '../account/slice';
+import { ACCOUNT_KEY, holdTheSame, readSavedAccount } from '../account/slice';
 import { changedInOtherTab } from '../accountEvents';
 import type { WindThunk } from '../index';
 import { readKeptSession, SESSION_SECRET } from './keptSession';
@@ -17,7 +17,7 @@ const takeSavedAccount =
     // The token and its user are saved one after the other, and the second brings another call.
     if (!account || account.profile.user?.id !== kept?.userId) return;
     const token = kept?.token ?? null;
-    if (token === held && isSameAccount(account, getState().account)) return;
+    if (token === held && holdTheSame(account, getState().account)) return;
     carrySession(token);
     dispatch(changedInOtherTab({ account, token }));
   };
