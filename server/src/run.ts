@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { buildApi } from './api';
 import { HOW_TO_GET_KEY } from './feeds/meteofranceKey';
 import { pollFeeds } from './feeds/polling';
+import { keepTicksFast } from './http/keepTicksFast';
 import { listen, stopListening } from './http/listen';
 import { consoleLog, type Log } from './log';
 import { packageRoot } from './packageRoot';
@@ -38,6 +39,7 @@ export const runServer = async (
     webDir = join(packageRoot, 'dist', 'web'),
   }: RunOptions = {}
 ): Promise<RunningServer> => {
+  keepTicksFast();
   const settings = readSettings(demo ? { ...env, DATABASE_URL: '' } : env);
   const db = await openDatabase(settings);
   const stopping = new AbortController();

@@ -1,4 +1,5 @@
 import type { Box } from '@livewind/core';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 
 const isBox = (edges: readonly number[]): edges is Box => {
@@ -12,13 +13,20 @@ const isBox = (edges: readonly number[]): edges is Box => {
   );
 };
 
+/** Reading four numbers is a twentieth of the work of a cached answer. */
+const edgesByText = new LRUCache<string, readonly number[]>({
+  max: 256,
+  memoMethod: (text) =>
+    text.split(',').map((edge) => Number(edge.trim() || NaN)),
+});
+
 export const boxQuerySchema = z.object({
   bbox: z
     .string()
     .max(200)
     .transform((text, context): Box | undefined => {
       if (text === '') return undefined;
-      const edges = text.split(',').map((edge) => Number(edge.trim() || NaN));
+      const edges = edgesByText.get(text) ?? edgesByText.memo(text);
       if (isBox(edges)) return edges;
       context.addIssue(
         'it must be west,south,east,north in degrees, such as 2.5,42.4,3.4,43.2'

@@ -63,7 +63,7 @@ export const replayRoutes: Routes = (api, { index }) => {
       )
         moment = { at: now, stations };
       return answers
-        .get(String(bbox), moment, () =>
+        .get(request.url, moment, () =>
           writeFrames(index.activeIn(bbox, now), now)
         )
         .send(request, reply);

@@ -61,7 +61,7 @@ export const stationRoutes: Routes = (api, { index, demo }) => {
       const { bbox } = request.query;
       const now = Date.now();
       return answers
-        .get(String(bbox), index.activeStations(now), () =>
+        .get(request.url, index.activeStations(now), () =>
           writeList(index.activeIn(bbox, now), demo)
         )
         .send(request, reply);
