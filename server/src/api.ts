@@ -53,7 +53,10 @@ export const buildApi = async (parts: ServerParts): Promise<Api> => {
     done();
   });
   await limitRate(api, RATE_LIMIT_PER_MINUTE);
-  api.setNotFoundHandler(() => {
+  api.setNotFoundHandler(({ method, headers }, reply) => {
+    // A rider who mistypes a link gets the map.
+    if (method === 'GET' && headers.accept?.startsWith('text/html'))
+      return reply.code(404).sendFile('index.html');
     throw new Refusal(404, 'not_found', 'There is nothing at this address.');
   });
   for (const addRoutes of ROUTES) await addRoutes(api, parts);

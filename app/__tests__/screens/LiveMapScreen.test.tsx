@@ -2,7 +2,7 @@ import { HOUR, MINUTE, SECOND } from '@livewind/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Geolocation from '@react-native-community/geolocation';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { requestMultiple } from 'react-native-permissions';
 import Supercluster from 'supercluster';
 
@@ -146,6 +146,23 @@ describe('on opening', () => {
     await openApp();
     expect(screen.getByText('Demo data')).toBeOnTheScreen();
   });
+});
+
+it("ends the picking of a home spot on Android's back button", async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  placeRider(null);
+  await openApp();
+  fireEvent.press(screen.getByTestId('tracked-pill'));
+  await pass(SECOND);
+  listen.mockClear();
+  fireEvent.press(screen.getByRole('button', { name: 'Pin a spot instead' }));
+  await pass(SECOND);
+  expect(screen.getByText(/Tap a station/)).toBeTruthy();
+
+  await act(async () => listen.mock.lastCall?.[1]());
+  expect(screen.queryByText(/Tap a station/) === null).toBe(
+    Platform.OS === 'android'
+  );
 });
 
 describe('markers', () => {

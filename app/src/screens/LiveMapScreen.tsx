@@ -16,6 +16,7 @@ import { TrackedPill } from '@components/map/controls/TrackedPill';
 import { NoPositionSheet } from '@components/map/sheets/NoPositionSheet';
 import { SourcesSheet } from '@components/map/sheets/SourcesSheet';
 import { StationSheet } from '@components/map/sheets/StationSheet';
+import { useHomePicking } from '@components/map/useHomePicking';
 import { COVERAGE_VIEW, useRiderCamera } from '@components/map/useRiderCamera';
 import { boxForGroup, type Viewport } from '@components/map/viewport';
 import type { ScreenProps } from '@navigators/routes';
@@ -37,7 +38,6 @@ type OpenSheet =
 
 export const LiveMapScreen = ({
   navigation,
-  route,
 }: ScreenProps<'Map'>): ReactElement => {
   const { t } = useTranslation(['map', 'account', 'wind']);
   const dispatch = useWindDispatch();
@@ -53,15 +53,7 @@ export const LiveMapScreen = ({
   useEffect(() => (isUp ? preloadSeries() : undefined), [isUp]);
 
   const closeSheet = (): void => setSheet(null);
-  const picksHome = route.params?.pick === 'home';
-  const startPicking = (): void => {
-    closeSheet();
-    navigation.setParams({ pick: 'home' });
-  };
-  const stopPicking = (): void => {
-    closeSheet();
-    navigation.setParams({ pick: undefined });
-  };
+  const { picksHome, startPicking, stopPicking } = useHomePicking(closeSheet);
   const openStation = (stationId: string): void => {
     closeSheet();
     navigation.navigate('Station', { stationId });

@@ -55,6 +55,13 @@ it('serves hashed files precompressed and immutable', async () => {
   }
 });
 
+it('gives a browser the map at an unknown address, as a 404', async () => {
+  const response = await ask('/kites', {
+    headers: { accept: 'text/html,*/*' },
+  });
+  expect([response.status, await response.text()]).toEqual([404, 'map']);
+});
+
 it('answers anything else with a JSON 404', async () => {
   for (const path of ['/kites', '/assets/gone.js', '/assets', '/assets/']) {
     const response = await ask(path);
