@@ -4,6 +4,8 @@ import {
   BEACH_MAST,
   HVIDE_SANDE,
   LEUCATE,
+  measured,
+  minutesAgo,
 } from '../server/__tests__/support/wind';
 import { buttonOf } from './support/account';
 import { newAtLeucate, standingAt, windyCoast } from './support/coast';
@@ -35,6 +37,31 @@ test('the pill follows a rider who moves', async ({ page, context }) => {
   await context.setGeolocation(standingAt(BEACH_MAST));
 
   await expect(pillOf(page)).toContainText(/Beach mast.*11.*closest/);
+});
+
+test("a town's name gives way to a marker on top of it", async ({
+  page,
+  context,
+  server,
+}) => {
+  const inNarbonne = {
+    ...BEACH_MAST,
+    id: 'openwindmap-9',
+    lat: 43.184,
+    lon: 3.001,
+  };
+  await context.setGeolocation(standingAt(BEACH_MAST));
+  await page.goto('/');
+  await expect(markerOf(page, BEACH_MAST)).toBeVisible();
+  await expect(page.getByText('Narbonne')).toBeVisible();
+
+  await server.take({
+    stations: [inNarbonne],
+    measurements: [measured(inNarbonne, minutesAgo(1), { speedKt: 9 })],
+  });
+
+  await expect(markerOf(page, inNarbonne)).toBeVisible();
+  await expect(page.getByText('Narbonne')).toBeHidden();
 });
 
 test.describe('with location denied', () => {

@@ -12,6 +12,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Tappable } from '@components/common/Tappable';
 
 import type { MapPinProps } from './contract';
+import { noteRearranged, PIN_CLASS } from './coveredNames.web';
 import { useNewsBlink } from './useNewsBlink';
 import { WebMapContext } from './webMap.web';
 
@@ -20,13 +21,17 @@ export const MapPin = ({
   lon,
   layer,
   label,
+  look,
   news,
   onPress,
   children,
 }: MapPinProps): ReactElement => {
   const map = useContext(WebMapContext);
   const [marker] = useState(() =>
-    new Marker({ element: document.createElement('div') }).setLngLat([lon, lat])
+    new Marker({
+      element: document.createElement('div'),
+      className: PIN_CLASS,
+    }).setLngLat([lon, lat])
   );
 
   useLayoutEffect(() => {
@@ -36,6 +41,11 @@ export const MapPin = ({
   useLayoutEffect(() => {
     marker.setLngLat([lon, lat]).getElement().style.zIndex = String(layer);
   }, [marker, lat, lon, layer]);
+  useLayoutEffect(() => {
+    if (!map) return;
+    noteRearranged(map);
+    return () => noteRearranged(map);
+  }, [map, lat, lon, look]);
 
   const opacity = useNewsBlink(news);
   const blink = useAnimatedStyle(() => ({ opacity: opacity.get() }));

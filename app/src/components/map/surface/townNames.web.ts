@@ -3,6 +3,8 @@ import { type Map as LibreMap, Marker } from 'maplibre-gl';
 import towns from '@assets/basemap/towns.json';
 import { FONTS, type Palette } from '@assets/theme';
 
+import { hideCoveredNames, noteRearranged } from './coveredNames.web';
+
 /** Names are page elements, as MapLibre's own labels would need a font service. Gives back the way to remove them. */
 export const addTownNames = (
   map: LibreMap,
@@ -29,11 +31,16 @@ export const addTownNames = (
         });
         return new Marker({ element }).setLngLat([lon, lat]).addTo(map);
       });
+    noteRearranged(map);
   };
+  const stopHiding = hideCoveredNames(map, () =>
+    labels.map((label) => label.getElement())
+  );
   draw();
   map.on('moveend', draw);
   return () => {
     map.off('moveend', draw);
+    stopHiding();
     clear();
   };
 };
