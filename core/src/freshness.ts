@@ -6,6 +6,8 @@ import { DAY, MINUTE } from './time';
 export const LIVE_FOR = 30 * MINUTE;
 export const ACTIVE_FOR = DAY;
 export const OFFLINE_AFTER = 2 * MINUTE;
+/** From this many minutes on, an age is said in hours. */
+export const HOURS_FROM_MINUTE = 120;
 
 export type Freshness = 'live' | 'stale' | 'offline';
 type Timed = Pick<Reading, 'observedAt'>;
@@ -52,7 +54,7 @@ export const shownAge = (
 ): ShownAge => {
   const minutes = Math.floor(ageOf(reading, now) / MINUTE);
   if (minutes === 0 && freshness === 'live') return { unit: 'now' };
-  return minutes < 120
+  return minutes < HOURS_FROM_MINUTE
     ? { unit: 'minutes', count: Math.max(1, minutes) }
     : { unit: 'hours', count: Math.floor(minutes / 60) };
 };

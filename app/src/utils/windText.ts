@@ -12,7 +12,16 @@ import { t } from 'i18next';
 
 import type { Standing } from './standing';
 
-const SPOKEN_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
+export const SPOKEN_POINTS = [
+  'N',
+  'NE',
+  'E',
+  'SE',
+  'S',
+  'SW',
+  'W',
+  'NW',
+] as const;
 
 export const unitText = (unit: WindUnit): string => t(`unit.${unit}`);
 

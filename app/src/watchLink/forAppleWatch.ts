@@ -4,6 +4,7 @@ import {
   GEAR_KINDS,
   GEAR_UNITS,
   type Handover,
+  HOURS_FROM_MINUTE,
   KNOTS_PER_UNIT,
   OFFLINE_AFTER,
   SECOND,
@@ -14,9 +15,7 @@ import { t } from 'i18next';
 import { GREY_PAINT, paintOf, type WindPaint } from '@assets/theme';
 import { FACE } from '@assets/watchTheme';
 import { GEAR_UNIT_TEXTS, kindText } from '@utils/gearText';
-import { unitText } from '@utils/windText';
-
-const EIGHTHS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
+import { SPOKEN_POINTS, unitText } from '@utils/windText';
 
 const rgbOf = (color: string): number => parseInt(color.slice(1), 16);
 
@@ -33,7 +32,7 @@ export const forAppleWatch = (handover: Handover): AppleHandover => ({
   knotsPerUnit: KNOTS_PER_UNIT[handover.unit],
   pollSeconds: WATCH_POLL / SECOND,
   offlineAfterSeconds: OFFLINE_AFTER / SECOND,
-  hoursFromMinute: 120,
+  hoursFromMinute: HOURS_FROM_MINUTE,
   bands: BAND_FLOORS_KT.map((fromKt) => ({
     fromKt,
     paint: rgbPaint(paintOf(fromKt, true)),
@@ -63,5 +62,5 @@ export const forAppleWatch = (handover: Handover): AppleHandover => ({
     noGear: t('watch:noGear'),
     decimalMark: t('decimalMark'),
   },
-  spokenFrom: EIGHTHS.map((point) => t(`spokenFrom.${point}`)),
+  spokenFrom: SPOKEN_POINTS.map((point) => t(`spokenFrom.${point}`)),
 });

@@ -1,10 +1,8 @@
-import { MINUTE } from '@livewind/core';
+import { HOURS_FROM_MINUTE, MINUTE } from '@livewind/core';
 import { t } from 'i18next';
 
 import { datedClockText } from '@utils/clockText';
 import { spokenList } from '@utils/windText';
-
-const LAST_SAID_IN_MINUTES = 119;
 
 export interface FrameWords {
   clock: string;
@@ -15,7 +13,7 @@ export interface FrameWords {
 }
 
 const offsetText = (minutes: number): string =>
-  minutes <= LAST_SAID_IN_MINUTES
+  minutes < HOURS_FROM_MINUTE
     ? t('replay:minutesBack', { minutes })
     : t('replay:hoursBack', {
         hours: Math.floor(minutes / 60),
