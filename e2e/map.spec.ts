@@ -87,7 +87,7 @@ test.describe('with location denied', () => {
 test("the pill works without the map's script, which can be asked for again", async ({
   page,
 }) => {
-  await page.route(/laterParts/, (route) => route.abort());
+  await page.route(/WindStack/, (route) => route.abort());
   await page.goto('/');
   await expect(pillOf(page)).toContainText('Leucate');
   await expect(page.getByRole('alert')).toContainText('did not load');
@@ -95,6 +95,27 @@ test("the pill works without the map's script, which can be asked for again", as
   await page.unrouteAll();
   await buttonOf(page, 'Try again').tap();
   await expect(markerOf(page, LEUCATE)).toBeInViewport();
+});
+
+test('a tap on the pill counts while the screens are still loading', async ({
+  page,
+}) => {
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route(/WindStack/, (route) =>
+    released.then(() => route.continue())
+  );
+  await page.goto('/', { waitUntil: 'commit' });
+  await expect(pillOf(page)).toContainText('Leucate');
+  const place = await pillOf(page).boundingBox();
+
+  await pillOf(page).tap();
+  release();
+
+  await expect(page).toHaveURL(`/spot/${LEUCATE.id}`);
+  await page.goBack();
+  await expect(markerOf(page, LEUCATE)).toBeInViewport();
+  expect(await pillOf(page).boundingBox()).toEqual(place);
 });
 
 test('without WebGL the map says so, and the pill still leads to the chart', async ({

@@ -5,10 +5,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 
-import { WindStack } from '@navigators/WindStack';
 import type { Stores } from '@store/index';
 
 import { ForegroundWork } from './ForegroundWork';
+import { Screens } from './launchOrder/Screens';
 import { WatchFeeder } from './watchLink/WatchFeeder';
 
 export const WindApp = ({ store, persistor }: Stores): ReactElement => (
@@ -18,7 +18,7 @@ export const WindApp = ({ store, persistor }: Stores): ReactElement => (
         <PersistGate persistor={persistor}>
           <ForegroundWork />
           <WatchFeeder />
-          <WindStack />
+          <Screens />
         </PersistGate>
       </Provider>
     </SafeAreaProvider>

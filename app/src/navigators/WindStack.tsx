@@ -6,25 +6,23 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StatusBar, StyleSheet } from 'react-native';
 
 import { usePalette } from '@assets/theme';
+import { GearItemScreen } from '@screens/GearItemScreen';
+import { GearScreen } from '@screens/GearScreen';
 import { LiveMapScreen } from '@screens/LiveMapScreen';
+import { ProfileScreen } from '@screens/ProfileScreen';
+import { ReplayScreen } from '@screens/ReplayScreen';
+import { SignInScreen } from '@screens/SignInScreen';
+import { StationDetailScreen } from '@screens/StationDetailScreen';
 
-import { later } from '../launchOrder/later';
 import type { WindRoutes } from './routes';
 import { useSignInWhenRefused } from './useSignInWhenRefused';
 
 const Stack = createStackNavigator<WindRoutes>();
-
-const StationDetailScreen = later('StationDetailScreen');
-const ReplayScreen = later('ReplayScreen');
-const ProfileScreen = later('ProfileScreen');
-const GearScreen = later('GearScreen');
-const GearItemScreen = later('GearItemScreen');
-const SignInScreen = later('SignInScreen');
 
 const LINKS: LinkingOptions<WindRoutes> = {
   enabled: Platform.OS === 'web',
@@ -46,10 +44,19 @@ const LINKS: LinkingOptions<WindRoutes> = {
 /** The back swipe starts left of the chart, so that it never takes a drag of the crosshair. */
 const BACK_SWIPE_EDGE = 24;
 
-export const WindStack = (): ReactElement => {
+interface Props {
+  /** A station that the rider tapped while the screens were loading. */
+  firstStationId?: string;
+}
+
+export const WindStack = ({ firstStationId }: Props): ReactElement => {
   const { t } = useTranslation(['wind', 'account', 'gear']);
   const navigation = useNavigationContainerRef<WindRoutes>();
   const [isReady, setReady] = useState(false);
+  useEffect(() => {
+    if (isReady && firstStationId)
+      navigation.navigate('Station', { stationId: firstStationId });
+  }, [firstStationId, isReady, navigation]);
   useSignInWhenRefused(navigation, isReady);
   const { isDark, screen, card, text, action, border } = usePalette();
   const base = isDark ? DarkTheme : DefaultTheme;

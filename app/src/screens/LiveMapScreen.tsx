@@ -5,14 +5,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAP_MARGIN, TARGET } from '@assets/theme';
 import { preloadSeries } from '@components/chart/LazySeries';
-import { DemoTag } from '@components/common/DemoTag';
 import { OfflineStrip } from '@components/common/OfflineStrip';
 import { Strip } from '@components/common/Strip';
 import { BandKey } from '@components/map/controls/BandKey';
 import { CoverageNotice } from '@components/map/controls/CoverageNotice';
 import { MapButtons } from '@components/map/controls/MapButtons';
+import { MapOverlay } from '@components/map/controls/MapOverlay';
 import { RadarNotice } from '@components/map/controls/RadarNotice';
 import { TrackedPill } from '@components/map/controls/TrackedPill';
+import { LiveMap } from '@components/map/LiveMap';
 import { NoPositionSheet } from '@components/map/sheets/NoPositionSheet';
 import { SourcesSheet } from '@components/map/sheets/SourcesSheet';
 import { StationSheet } from '@components/map/sheets/StationSheet';
@@ -28,10 +29,6 @@ import {
 import { useWindDispatch, useWindSelector } from '@store/hooks';
 import { askForLocation } from '@store/rider/followRider';
 
-import { later } from '../launchOrder/later';
-
-const LiveMap = later('LiveMap');
-
 type OpenSheet =
   | { kind: 'station'; stationId: string }
   | { kind: 'sources' | 'denied' | 'unavailable' };
@@ -41,7 +38,7 @@ export const LiveMapScreen = ({
 }: ScreenProps<'Map'>): ReactElement => {
   const { t } = useTranslation(['map', 'account', 'wind']);
   const dispatch = useWindDispatch();
-  const { top, right, bottom, left } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const { camera, firstBox, returnToRider, keepView, show, zoomBy } =
     useRiderCamera();
   const [viewport, setViewport] = useState<Viewport | null>(null);
@@ -82,31 +79,28 @@ export const LiveMapScreen = ({
         viewport={viewport}
         onPress={pressMarker}
       />
-      <View
-        pointerEvents="box-none"
-        style={[styles.overlay, { top, right, bottom, left }]}>
-        <View pointerEvents="box-none" style={styles.notices}>
-          <TrackedPill onOpen={openStation} onLocate={locate} />
-          {picksHome && (
-            <Strip
-              glyph="map-marker-question-outline"
-              text={t('account:home.pick')}
-              closer={{ label: t('wind:cancel'), onPress: stopPicking }}
-            />
-          )}
-          <OfflineStrip />
-          {feedsDown && <Strip glyph="alert-outline" text={t('feedsDown')} />}
-          {viewport && (
-            <CoverageNotice
-              viewport={viewport}
-              onShowCoverage={() => show(COVERAGE_VIEW)}
-            />
-          )}
-          <RadarNotice />
-          <View pointerEvents="none" style={styles.tag}>
-            <DemoTag />
-          </View>
-        </View>
+      <MapOverlay
+        notices={
+          <>
+            <TrackedPill onOpen={openStation} onLocate={locate} />
+            {picksHome && (
+              <Strip
+                glyph="map-marker-question-outline"
+                text={t('account:home.pick')}
+                closer={{ label: t('wind:cancel'), onPress: stopPicking }}
+              />
+            )}
+            <OfflineStrip />
+            {feedsDown && <Strip glyph="alert-outline" text={t('feedsDown')} />}
+            {viewport && (
+              <CoverageNotice
+                viewport={viewport}
+                onShowCoverage={() => show(COVERAGE_VIEW)}
+              />
+            )}
+            <RadarNotice />
+          </>
+        }>
         <MapButtons
           viewport={viewport}
           onProfile={() => navigation.navigate('Profile')}
@@ -114,7 +108,7 @@ export const LiveMapScreen = ({
           onLocate={locate}
         />
         <BandKey onSources={() => setSheet({ kind: 'sources' })} />
-      </View>
+      </MapOverlay>
       {sheet?.kind === 'station' && (
         <StationSheet
           stationId={sheet.stationId}
@@ -135,12 +129,4 @@ export const LiveMapScreen = ({
   );
 };
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  overlay: {
-    position: 'absolute',
-    margin: MAP_MARGIN,
-  },
-  notices: { maxWidth: 440, gap: 6 },
-  tag: { alignItems: 'flex-start' },
-});
+const styles = StyleSheet.create({ screen: { flex: 1 } });

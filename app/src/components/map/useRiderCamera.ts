@@ -37,13 +37,9 @@ export const useRiderCamera = (given: Box | null = null): RiderCamera => {
   const camera = useRef<MapCamera>(null);
   const position = useWindSelector(selectRiderPosition);
   const locating = useWindSelector(selectLocating);
-  const [firstBox, setFirstBox] = useState(() => given ?? homeBoxOf(position));
+  const [firstBox] = useState(() => given ?? homeBoxOf(position));
   const awaitsFix = useRef(true);
-  // On the web the map comes after the first paint, and then opens on the last box asked for.
-  const goTo = useCallback(
-    (box: Box): void => (camera.current?.show ?? setFirstBox)(box),
-    []
-  );
+  const goTo = useCallback((box: Box): void => camera.current?.show(box), []);
   const keepView = (): void => {
     awaitsFix.current = false;
   };

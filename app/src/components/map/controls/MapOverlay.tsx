@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAP_MARGIN } from '@assets/theme';
+import { DemoTag } from '@components/common/DemoTag';
+
+interface Props {
+  /** They stack from the top, above the demo's tag. */
+  notices: ReactNode;
+  children?: ReactNode;
+}
+
+/** Lays the Map's controls inside the safe area, and lets touches between them through. */
+export const MapOverlay = ({ notices, children }: Props): ReactElement => (
+  <View pointerEvents="box-none" style={[styles.overlay, useSafeAreaInsets()]}>
+    <View pointerEvents="box-none" style={styles.notices}>
+      {notices}
+      <View pointerEvents="none" style={styles.tag}>
+        <DemoTag />
+      </View>
+    </View>
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', margin: MAP_MARGIN },
+  notices: { maxWidth: 440, gap: 6 },
+  tag: { alignItems: 'flex-start' },
+});
