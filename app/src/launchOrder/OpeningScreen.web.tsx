@@ -6,7 +6,7 @@ import { usePalette } from '@assets/theme';
 import { OfflineStrip } from '@components/common/OfflineStrip';
 import { Trouble } from '@components/common/Trouble';
 import { Waiting } from '@components/common/Waiting';
-import { MapOverlay } from '@components/map/controls/MapOverlay';
+import { ControlsFrame } from '@components/map/controls/ControlsFrame';
 import { TrackedWind } from '@components/map/controls/TrackedWind';
 import { useWindSelector } from '@store/hooks';
 import { selectTracked } from '@store/tracking/selectors';
@@ -30,7 +30,7 @@ export const OpeningScreen = ({ failed, onOpen }: Props): ReactElement => {
         <Waiting text={t('opening')} />
       )}
       {opensOnMap && (
-        <MapOverlay
+        <ControlsFrame
           notices={
             <>
               {tracked && <TrackedWind tracked={tracked} onOpen={onOpen} />}

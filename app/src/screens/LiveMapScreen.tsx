@@ -8,9 +8,9 @@ import { preloadSeries } from '@components/chart/LazySeries';
 import { OfflineStrip } from '@components/common/OfflineStrip';
 import { Strip } from '@components/common/Strip';
 import { BandKey } from '@components/map/controls/BandKey';
+import { ControlsFrame } from '@components/map/controls/ControlsFrame';
 import { CoverageNotice } from '@components/map/controls/CoverageNotice';
 import { MapButtons } from '@components/map/controls/MapButtons';
-import { MapOverlay } from '@components/map/controls/MapOverlay';
 import { RadarNotice } from '@components/map/controls/RadarNotice';
 import { TrackedPill } from '@components/map/controls/TrackedPill';
 import { LiveMap } from '@components/map/LiveMap';
@@ -79,7 +79,7 @@ export const LiveMapScreen = ({
         viewport={viewport}
         onPress={pressMarker}
       />
-      <MapOverlay
+      <ControlsFrame
         notices={
           <>
             <TrackedPill onOpen={openStation} onLocate={locate} />
@@ -108,7 +108,7 @@ export const LiveMapScreen = ({
           onLocate={locate}
         />
         <BandKey onSources={() => setSheet({ kind: 'sources' })} />
-      </MapOverlay>
+      </ControlsFrame>
       {sheet?.kind === 'station' && (
         <StationSheet
           stationId={sheet.stationId}

@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** Lays the Map's controls inside the safe area, and lets touches between them through. */
-export const MapOverlay = ({ notices, children }: Props): ReactElement => (
+export const ControlsFrame = ({ notices, children }: Props): ReactElement => (
   <View pointerEvents="box-none" style={[styles.overlay, useSafeAreaInsets()]}>
     <View pointerEvents="box-none" style={styles.notices}>
       {notices}
