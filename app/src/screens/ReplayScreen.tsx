@@ -5,11 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAP_MARGIN } from '@assets/theme';
 import { Card } from '@components/common/Card';
-import { DemoTag } from '@components/common/DemoTag';
 import { OfflineStrip } from '@components/common/OfflineStrip';
 import { Trouble } from '@components/common/Trouble';
 import { Waiting } from '@components/common/Waiting';
 import { BandKey } from '@components/map/controls/BandKey';
+import { ControlsFrame } from '@components/map/controls/ControlsFrame';
 import { ZoomButtons } from '@components/map/controls/ZoomButtons';
 import { RiderDot } from '@components/map/layers/RiderDot';
 import { SourcesSheet } from '@components/map/sheets/SourcesSheet';
@@ -36,7 +36,7 @@ export const ReplayScreen = ({
 }: ScreenProps<'Replay'>): ReactElement => {
   const chosenId = route.params?.stationId;
   const { t } = useTranslation('replay');
-  const { top, right, bottom, left } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const { camera, firstBox, keepView, show, zoomBy } = useRiderCamera(
     useOpeningBox(chosenId)
@@ -84,20 +84,18 @@ export const ReplayScreen = ({
           />
         )}
       </MapSurface>
-      <View
-        pointerEvents="box-none"
-        style={[styles.overlay, { top, right, bottom, left }]}>
-        <View pointerEvents="box-none" style={[cards, styles.head]}>
-          <ReplayHeader
-            station={station}
-            frame={frame}
-            onLeave={() => navigation.popTo('Map')}
-          />
-          <OfflineStrip />
-          <View pointerEvents="none" style={styles.tag}>
-            <DemoTag />
-          </View>
-        </View>
+      <ControlsFrame
+        noticesStyle={[cards, styles.head]}
+        notices={
+          <>
+            <ReplayHeader
+              station={station}
+              frame={frame}
+              onLeave={() => navigation.popTo('Map')}
+            />
+            <OfflineStrip />
+          </>
+        }>
         <View
           pointerEvents="box-none"
           style={[styles.buttons, isLow && styles.inRow]}>
@@ -122,7 +120,7 @@ export const ReplayScreen = ({
           </Card>
           <BandKey onSources={() => showSources(true)} />
         </View>
-      </View>
+      </ControlsFrame>
       {showsSources && <SourcesSheet onClose={() => showSources(false)} />}
     </View>
   );
@@ -130,12 +128,10 @@ export const ReplayScreen = ({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  overlay: { position: 'absolute', margin: MAP_MARGIN },
   cards: { maxWidth: 440, gap: 6 },
   narrow: { maxWidth: 296 },
   // Where room is short the head gives way, so that the frame's time stays in view.
   head: { flexShrink: 1 },
-  tag: { alignItems: 'flex-start' },
   buttons: {
     flex: 1,
     alignItems: 'flex-end',
